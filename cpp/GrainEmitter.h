@@ -4,7 +4,7 @@
 #include <cmath>
 #include <cstddef>
 
-#include "BandPassNoise.h"
+#include "BandPassFilter.h"
 #include "XorshiftGenerator.h"
 
 namespace grilltimer {
@@ -26,7 +26,8 @@ class GrainEmitter {
 
   void setRate(float grainsPerSecond) { grainsPerFrame_ = grainsPerSecond / sampleRate_; }
 
-  float renderSample(XorshiftGenerator& generator) {
+  /** `noise` is the white noise sample that excites the active grains. */
+  float renderSample(float noise, XorshiftGenerator& generator) {
     remainingInterval_ -= grainsPerFrame_;
     if (remainingInterval_ < 0.0f) {
       remainingInterval_ = generator.drawExponential();
@@ -37,7 +38,7 @@ class GrainEmitter {
     size_t index = 0;
     while (index < activeCount_) {
       Grain& grain = grains_[index];
-      sum += grain.amplitude * grain.noise.renderSample(generator);
+      sum += grain.amplitude * grain.filter.filterSample(noise);
       grain.amplitude *= grain.decayFactor;
       if (grain.amplitude < kInaudibleAmplitude) {
         grain = grains_[--activeCount_];
@@ -49,10 +50,10 @@ class GrainEmitter {
   }
 
  private:
-  static constexpr float kInaudibleAmplitude = 0.0003f;
+  static constexpr float kInaudibleAmplitude = 0.001f;
 
   struct Grain {
-    BandPassNoise noise;
+    BandPassFilter filter;
     float amplitude = 0.0f;
     float decayFactor = 0.0f;
   };
@@ -69,7 +70,7 @@ class GrainEmitter {
     const float amplitudeLimit = generator.drawLogUniform(parameters_.amplitude);
 
     Grain& grain = grains_[activeCount_++];
-    grain.noise = BandPassNoise(centerHz, qualityFactor, sampleRate_);
+    grain.filter = BandPassFilter(centerHz, qualityFactor, sampleRate_);
     grain.amplitude = generator.drawLogUniform({parameters_.amplitude.minimum, amplitudeLimit});
     grain.decayFactor = std::exp(-1.0f / (decaySeconds * sampleRate_));
   }

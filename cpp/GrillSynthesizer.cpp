@@ -15,10 +15,10 @@ constexpr float kBurstAttackSeconds = 0.03f;
 constexpr float kBurstReleaseSeconds = 2.2f;
 
 // Order: centerHz, qualityFactor, decaySeconds, amplitude.
-constexpr GrainParameters kCrackle{{1400, 6000}, {0.8f, 4}, {0.0003f, 0.002f}, {0.008f, 0.16f}};
-constexpr GrainParameters kPop{{450, 1700}, {2, 7}, {0.003f, 0.009f}, {0.025f, 0.13f}};
-constexpr GrainParameters kSizzle{{2400, 9500}, {2, 12}, {0.0003f, 0.0016f}, {0.008f, 0.2f}};
-constexpr GrainParameters kDrip{{3200, 7000}, {2, 5}, {0.04f, 0.2f}, {0.012f, 0.05f}};
+constexpr GrainParameters kCrackle{{1400, 6000}, {0.8f, 4}, {0.0003f, 0.002f}, {0.025f, 0.3f}};
+constexpr GrainParameters kPop{{450, 1700}, {2, 7}, {0.003f, 0.009f}, {0.04f, 0.2f}};
+constexpr GrainParameters kSizzle{{2400, 9500}, {2, 12}, {0.0003f, 0.0016f}, {0.016f, 0.26f}};
+constexpr GrainParameters kDrip{{3200, 7000}, {2, 5}, {0.04f, 0.2f}, {0.02f, 0.06f}};
 
 /** Unlike std::clamp, returns `minimum` when `value` is NaN. */
 float clampValue(double value, double minimum, double maximum) {
@@ -44,14 +44,14 @@ GrillSynthesizer::GrillSynthesizer(double sampleRate, uint32_t seed)
       crackleModulator_({0.02f, 10.0f}, {0.04f, 0.6f}),
       slowSizzleModulator_({0.7f, 1.35f}, {0.5f, 2.5f}),
       fastSizzleModulator_({0.4f, 1.9f}, {0.015f, 0.12f}),
-      flameNoise_(170, 0.8f, sampleRate_),
-      steamNoise_(5200, 1.3f, sampleRate_),
+      flameBandPass_(170, 0.8f, sampleRate_),
+      steamBandPass_(5200, 1.3f, sampleRate_),
       crackleEmitter_(kCrackle, sampleRate_),
       popEmitter_(kPop, sampleRate_),
       sizzleEmitter_(kSizzle, sampleRate_),
       dripEmitter_(kDrip, sampleRate_),
-      flameFilter_(700, sampleRate_),
-      outputFilter_(11000, sampleRate_) {}
+      flameLowPass_(700, sampleRate_),
+      outputLowPass_(11000, sampleRate_) {}
 
 void GrillSynthesizer::setIntensity(float intensity) {
   targetIntensity_.store(clampValue(intensity, 0, 1));
@@ -90,27 +90,28 @@ void GrillSynthesizer::updateLayers() {
 
   // The cube approximates an exponential decay but reaches exactly 0.
   const float burst = burstEnvelope_ * burstEnvelope_ * burstEnvelope_;
-  // An exponent below 1 makes the first item clearly audible.
-  const float load = std::pow(intensity_, 0.7f);
+  // With a linear rate, the grains of a single item would be heard as isolated clicks.
+  const float load = std::sqrt(intensity_);
 
-  flameGain_ = (0.0025f + 0.004f * load + 0.035f * burst * burst) * flameFactor;
-  steamGain_ = (0.006f * load + 0.04f * burst) * slowFactor * std::sqrt(fastFactor);
-  sizzleGain_ = 0.6f + 0.4f * load + 0.4f * burst;
+  flameGain_ = (0.0045f + 0.008f * load + 0.06f * burst * burst) * flameFactor;
+  steamGain_ = (0.007f * load + 0.05f * burst) * slowFactor * std::sqrt(fastFactor);
+  sizzleGain_ = 0.3f + 0.7f * load + 0.8f * burst;
 
-  crackleEmitter_.setRate((5.0f + 5.0f * load + 25.0f * burst) * crackleFactor);
+  crackleEmitter_.setRate((7.0f + 4.0f * load + 25.0f * burst) * crackleFactor);
   popEmitter_.setRate(0.5f + 1.0f * load + 5.0f * burst);
-  sizzleEmitter_.setRate((800.0f * load + 1800.0f * burst) * slowFactor * fastFactor);
+  sizzleEmitter_.setRate((1000.0f * load + 1500.0f * burst) * slowFactor * fastFactor);
   dripEmitter_.setRate(1.1f * load + 5.0f * burst);
 }
 
 float GrillSynthesizer::renderSample() {
-  float sum = flameGain_ * flameFilter_.filterSample(flameNoise_.renderSample(generator_));
-  sum += steamGain_ * steamNoise_.renderSample(generator_);
-  sum += sizzleGain_ * sizzleEmitter_.renderSample(generator_);
-  sum += crackleEmitter_.renderSample(generator_);
-  sum += popEmitter_.renderSample(generator_);
-  sum += dripEmitter_.renderSample(generator_);
-  return limitSample(outputFilter_.filterSample(sum));
+  const float noise = generator_.drawNoise();
+  float sum = flameGain_ * flameLowPass_.filterSample(flameBandPass_.filterSample(noise));
+  sum += steamGain_ * steamBandPass_.filterSample(noise);
+  sum += sizzleGain_ * sizzleEmitter_.renderSample(noise, generator_);
+  sum += crackleEmitter_.renderSample(noise, generator_);
+  sum += popEmitter_.renderSample(noise, generator_);
+  sum += dripEmitter_.renderSample(noise, generator_);
+  return limitSample(outputLowPass_.filterSample(sum));
 }
 
 }  // namespace grilltimer

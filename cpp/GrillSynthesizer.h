@@ -3,7 +3,7 @@
 #include <atomic>
 #include <cstdint>
 
-#include "BandPassNoise.h"
+#include "BandPassFilter.h"
 #include "GrainEmitter.h"
 #include "LowPassFilter.h"
 #include "RandomModulator.h"
@@ -57,14 +57,14 @@ class GrillSynthesizer {
   RandomModulator slowSizzleModulator_;
   RandomModulator fastSizzleModulator_;
 
-  BandPassNoise flameNoise_;
-  BandPassNoise steamNoise_;
+  BandPassFilter flameBandPass_;
+  BandPassFilter steamBandPass_;
   GrainEmitter crackleEmitter_;
   GrainEmitter popEmitter_;
   GrainEmitter sizzleEmitter_;
   GrainEmitter dripEmitter_;
-  LowPassFilter flameFilter_;
-  LowPassFilter outputFilter_;
+  LowPassFilter flameLowPass_;
+  LowPassFilter outputLowPass_;
 };
 
 }  // namespace grilltimer

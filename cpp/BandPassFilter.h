@@ -3,19 +3,17 @@
 #include <algorithm>
 #include <cmath>
 
-#include "XorshiftGenerator.h"
-
 namespace grilltimer {
 
 /**
- * White noise through a trapezoidal state-variable band-pass filter. The output has an RMS level
+ * A trapezoidal state-variable band-pass filter. Uniform white noise in [-1, 1) yields an RMS level
  * of 1 for every `centerHz`, `qualityFactor` and `sampleRate`.
  */
-class BandPassNoise {
+class BandPassFilter {
  public:
-  BandPassNoise() = default;
+  BandPassFilter() = default;
 
-  BandPassNoise(float centerHz, float qualityFactor, float sampleRate) {
+  BandPassFilter(float centerHz, float qualityFactor, float sampleRate) {
     constexpr float kWhiteNoiseVariance = 1.0f / 3.0f;
     // tan() diverges at the Nyquist frequency, which is 4 kHz on a Bluetooth voice route.
     constexpr float kMaximumNormalizedFrequency = 0.4f;
@@ -27,8 +25,8 @@ class BandPassNoise {
     inputGain_ = 1.0f / std::sqrt(kWhiteNoiseVariance * powerGain);
   }
 
-  float renderSample(XorshiftGenerator& generator) {
-    const float input = inputGain_ * generator.drawNoise();
+  float filterSample(float noise) {
+    const float input = inputGain_ * noise;
     const float output = feedbackGain_ * (bandState_ + integratorGain_ * (input - lowState_));
     bandState_ = 2.0f * output - bandState_;
     lowState_ += 2.0f * integratorGain_ * output;
