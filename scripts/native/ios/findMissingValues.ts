@@ -1,0 +1,14 @@
+/** Returns one error message for each of `expectedValues` that `actualValues` does not contain. */
+export function findMissingValues(
+  expectedValues: string[],
+  actualValues: string[],
+  containerName: string,
+): string[] {
+  // An empty list means that a pattern no longer matches, and the comparison would always pass.
+  if (expectedValues.length === 0) {
+    return [`expectedValues is empty for ${containerName}`];
+  }
+  return expectedValues
+    .filter((value) => !actualValues.includes(value))
+    .map((value) => `${value} is missing from ${containerName}`);
+}
