@@ -41,7 +41,7 @@ export const alarmSounds: Record<string, Sound> = {
   },
   alarm_gentle: {
     durationSeconds: LOOP_SECONDS,
-    peakDbfs: -5,
+    peakDbfs: -3,
     clips: [
       { startSeconds: 0, signal: renderChime('G5', 1.5), gain: 0.8 },
       { startSeconds: 0.25, signal: renderChime('E6', 1.5), gain: 0.8 },

@@ -12,7 +12,7 @@ import type { Sound } from './signal';
 export const gameSounds: Record<string, Sound> = {
   game_bell: {
     durationSeconds: 1.2,
-    peakDbfs: -4,
+    peakDbfs: -2,
     clips: [
       { startSeconds: 0, signal: renderNoiseBurst(3000, 0.012), gain: 0.8 },
       { startSeconds: 0, signal: renderWoodblock('A4', 0.05), gain: 0.3 },
@@ -29,7 +29,7 @@ export const gameSounds: Record<string, Sound> = {
         signal: renderNoiseBurst(2000 + 200 * index, 0.022),
         gain: 0.8,
       })),
-      { startSeconds: 0.15, signal: renderMarimba('A5', 0.3) },
+      { startSeconds: 0.15, signal: renderMarimba('C6', 0.3) },
     ],
   },
   game_flip: {
@@ -57,17 +57,17 @@ export const gameSounds: Record<string, Sound> = {
     durationSeconds: 0.6,
     peakDbfs: -5,
     clips: [
-      { startSeconds: 0, signal: renderNoiseBurst(3500, 0.6), gain: 1.3 },
-      { startSeconds: 0, signal: renderBrass('D4', 0.16) },
-      { startSeconds: 0.18, signal: renderBrass('C#4', 0.38) },
+      { startSeconds: 0, signal: renderNoiseBurst(3500, 0.6), gain: 1.8 },
+      { startSeconds: 0, signal: renderBrass('G4', 0.16) },
+      { startSeconds: 0.18, signal: renderBrass('F#4', 0.38) },
     ],
   },
   game_timeout: {
     durationSeconds: 0.45,
     peakDbfs: -6,
     clips: [
-      { startSeconds: 0, signal: renderMarimba('G5', 0.2) },
-      { startSeconds: 0.14, signal: renderMarimba('C#5', 0.31) },
+      { startSeconds: 0, signal: renderMarimba('B5', 0.2) },
+      { startSeconds: 0.14, signal: renderMarimba('F5', 0.31) },
     ],
   },
   game_tick: {

@@ -1,3 +1,4 @@
+import { createRandom } from '../foods/toolkit/createRandom';
 import { getNoteFrequencyHz, type Note } from './getNoteFrequencyHz';
 import { applyFades, createSignal, SAMPLE_RATE_HZ, type Signal } from './signal';
 
@@ -106,17 +107,15 @@ export const renderWoodblock = createPercussionRenderer(WOODBLOCK_PARTIALS, 0.00
 
 /** Decaying band-pass noise. The seed is fixed so that the files are reproducible. */
 export function renderNoiseBurst(centerHz: number, durationSeconds: number): Signal {
-  const modulus = 2 ** 31 - 1;
+  const getRandomValue = createRandom(centerHz);
   const coefficient = 2 * Math.sin((Math.PI * centerHz) / SAMPLE_RATE_HZ);
-  let randomState = centerHz;
   let lowPass = 0;
   let bandPass = 0;
 
   const signal = createSignal(durationSeconds, (timeSeconds) => {
-    // A Park-Miller generator feeds a Chamberlin filter, which is stable for centerHz below 6000.
-    randomState = (randomState * 48271) % modulus;
+    // A Chamberlin state-variable filter, which is stable for centerHz below 6000.
     lowPass += coefficient * bandPass;
-    bandPass += coefficient * ((2 * randomState) / modulus - 1 - lowPass - 0.7 * bandPass);
+    bandPass += coefficient * (getRandomValue(-1, 1) - lowPass - 0.7 * bandPass);
     return bandPass * Math.exp((-2.5 * timeSeconds) / durationSeconds);
   });
   return applyFades(signal, durationSeconds / 20, durationSeconds / 2);
