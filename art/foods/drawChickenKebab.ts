@@ -1,0 +1,36 @@
+import { createRandom } from './toolkit/createRandom';
+import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
+import { drawSkewer } from './toolkit/garnishes';
+import { FINE_SEAR, POULTRY, SMOOTH_SKIN } from './toolkit/materials';
+import { createList, traceBlock } from './toolkit/paths';
+import { BLACK_PEPPER, CHOPPED_HERBS } from './toolkit/textures';
+
+const SKEWER_TRANSFORMS = ['translate(290 152) rotate(-16)', 'translate(310 296) rotate(-16)'];
+
+export function drawChickenKebab(pickColor: PickColor): FoodLayer[] {
+  const getRandom = createRandom(7);
+  const vegetableColors = [
+    pickColor('#e22c1e', '#d8341a'),
+    pickColor('#43a02c', '#5a9426'),
+    pickColor('#a03c8c', '#94406e'),
+  ];
+  return SKEWER_TRANSFORMS.flatMap((transform, skewerIndex) => {
+    const threadAt = (x: number) =>
+      `${transform} translate(${x} ${getRandom(-5, 5)}) rotate(${getRandom(-11, 11)})`;
+    const vegetables = createList(3, (index) => ({
+      outline: 'M-22-54Q-4-62 10-56Q30 0 10 56Q-4 62-22 54Q-10 0-22-54Z',
+      color: vegetableColors[(index + skewerIndex) % vegetableColors.length]!,
+      material: { ...SMOOTH_SKIN, bevel: 15, thickness: 8 },
+      transform: threadAt(index * 116 - 116),
+    }));
+    const cubes = createList(4, (index) => ({
+      outline: traceBlock(86, getRandom(92, 106), 30),
+      color: pickColor('#f3b7a0', '#f2b85e'),
+      markup: `<g transform="rotate(${index * 80}) translate(-150 -90)">${BLACK_PEPPER + CHOPPED_HERBS}</g>`,
+      material: { ...POULTRY, bevel: 26, thickness: 10, warp: 7, bumpHeight: 2.2 },
+      sear: FINE_SEAR,
+      transform: threadAt(index * 116 - 174),
+    }));
+    return [drawSkewer(transform), ...vegetables, ...cubes];
+  });
+}
