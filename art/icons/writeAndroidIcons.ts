@@ -1,7 +1,7 @@
 import { writeAsset } from '../scene/writeAsset';
 import { drawMaskedIcon } from './drawMaskedIcon';
 import { ICON_LAYERS } from './iconLayers';
-import { LOGO_DIAMETER, LOGO_PATHS } from './logoPaths';
+import { LOGO_DIAMETER, LOGO_PATHS, LOGO_STROKE_WIDTH } from './logoPaths';
 import { rasterizeIcon } from './rasterizeIcon';
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
@@ -30,10 +30,10 @@ const NOTIFICATION_ICON_XML = `<?xml version="1.0" encoding="utf-8"?>
         android:translateX="${LOGO_DIAMETER / 2}"
         android:translateY="${LOGO_DIAMETER / 2}">
         <path
-            android:pathData="${LOGO_PATHS.legs}${LOGO_PATHS.crown}${LOGO_PATHS.ring}"
+            android:pathData="${LOGO_PATHS.stopwatch}${LOGO_PATHS.legs}"
             android:strokeColor="#FFFFFFFF"
             android:strokeLineCap="round"
-            android:strokeWidth="66" />
+            android:strokeWidth="${LOGO_STROKE_WIDTH}" />
         <path
             android:fillColor="#FFFFFFFF"
             android:pathData="${LOGO_PATHS.bowl}${LOGO_PATHS.flame}" />

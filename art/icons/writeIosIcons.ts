@@ -18,7 +18,7 @@ async function writeAppIcon(): Promise<void> {
   const image = rasterizeIcon(
     ICON_LAYERS.background + ICON_LAYERS.foreground,
     1024,
-    0.86,
+    0.84,
   ).removeAlpha();
   await writeAsset(`${directory}/${filename}`, await image.toBuffer());
   await writeContents(directory, [

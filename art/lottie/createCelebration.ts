@@ -1,4 +1,5 @@
-import { createRandom, type Random } from '../scene/createRandom';
+import { createRandom } from '../foods/toolkit/createRandom';
+import type { Random } from '../scene/Random';
 import { createAnimation, FRAME_RATE, type Layer } from './createAnimation';
 import { createSpark } from './createSpark';
 import { createSolidFill } from './fill';
@@ -19,37 +20,39 @@ function getBurstPosition(angle: number, distance: number): Point {
   return [ORIGIN[0] + distance * Math.sin(radians), ORIGIN[1] - distance * Math.cos(radians)];
 }
 
-function createConfettiLayer(random: Random, color: string, index: number): Layer {
-  const angle = -140 + (280 * (index + random(0, 1))) / CONFETTI_COUNT_PER_COLOR;
-  const range = random(90, 228);
-  const fall = random(70, 100) + 0.5 * (140 - Math.abs(angle));
-  const spin = random(-420, 420);
-  const tumbleRate = random(8, 14);
+function createConfettiLayer(getRandom: Random, color: string, index: number): Layer {
+  const angle = -140 + (280 * (index + getRandom(0, 1))) / CONFETTI_COUNT_PER_COLOR;
+  const range = getRandom(60, 226);
+  const fall = getRandom(70, 100) + 0.5 * (140 - Math.abs(angle));
+  const spin = getRandom(-420, 420);
+  const tumbleRate = getRandom(8, 14);
   const geometry =
-    index % 4 === 0 ? createEllipse([11, 11]) : createRectangle([random(8, 11), random(15, 22)], 2);
+    index % 4 === 0
+      ? createEllipse([13, 13])
+      : createRectangle([getRandom(9, 12), getRandom(20, 30)], 2);
   return {
     name: 'confetti',
     shapes: [createShape(geometry, createSolidFill(color))],
-    samples: sampleInterval(random(1, 8), FRAME_COUNT - random(2, 18), 12),
+    samples: sampleInterval(getRandom(1, 8), FRAME_COUNT - getRandom(2, 12), 12),
     getPose(progress) {
       const [x, y] = getBurstPosition(angle, range * (1 - Math.exp(-7 * progress)));
       return {
         position: [x + 8 * progress * Math.sin(tumbleRate * progress), y + fall * progress ** 2],
         scale: [1, 0.65 + 0.35 * Math.cos(1.6 * tumbleRate * progress)],
         rotation: angle + spin * progress,
-        opacity: getEnvelope(progress, 0.05, 0.75),
+        opacity: getEnvelope(progress, 0.05, 0.8),
       };
     },
   };
 }
 
-function createSparkLayer(random: Random, index: number): Layer {
-  const angle = (360 * (index + random(0, 0.6))) / SPARK_COUNT;
-  const range = random(150, 205);
+function createSparkLayer(getRandom: Random, index: number): Layer {
+  const angle = (360 * (index + getRandom(0, 0.6))) / SPARK_COUNT;
+  const range = getRandom(150, 205);
   return {
     name: 'spark',
     shapes: createSpark(3.5, 44),
-    samples: sampleInterval(random(1, 5), random(38, 56), 7),
+    samples: sampleInterval(getRandom(1, 5), getRandom(38, 56), 7),
     getPose: (progress) => ({
       position: getBurstPosition(angle, 20 + range * easeOut(progress)),
       scale: [1 - 0.3 * progress, 1.1 - progress],
@@ -61,7 +64,7 @@ function createSparkLayer(random: Random, index: number): Layer {
 
 const FLASH_LAYER: Layer = {
   name: 'flash',
-  shapes: [createSoftDisc(220, '#FFC933', '#FF7A2F', 0.6)],
+  shapes: [createSoftDisc(220, '#FF8A24', '#FF5A14', 0.6)],
   samples: sampleInterval(1, 40, 8),
   getPose: (progress) => ({
     position: ORIGIN,
@@ -71,13 +74,15 @@ const FLASH_LAYER: Layer = {
 };
 
 export function createCelebration() {
-  const random = createRandom(17);
+  const getRandom = createRandom(17);
   const confetti = COLORS.flatMap((color) =>
     Array.from({ length: CONFETTI_COUNT_PER_COLOR }, (_, index) =>
-      createConfettiLayer(random, color, index),
+      createConfettiLayer(getRandom, color, index),
     ),
   );
-  const sparks = Array.from({ length: SPARK_COUNT }, (_, index) => createSparkLayer(random, index));
+  const sparks = Array.from({ length: SPARK_COUNT }, (_, index) =>
+    createSparkLayer(getRandom, index),
+  );
   return createAnimation({
     name: 'celebration',
     size: SIZE,

@@ -14,7 +14,7 @@ const CENTERS: Point[] = [
 function createGlowLayer(position: Point, index: number): Layer {
   return {
     name: 'glow',
-    shapes: [createSoftDisc(RADIUS, '#FF6A14', '#FF4208', 0.3)],
+    shapes: [createSoftDisc(RADIUS, '#FF4A00', '#FF3C00', 0.2)],
     samples: sampleLoop(FRAME_COUNT, 18, index / CENTERS.length),
     getPose(progress) {
       const pulse = getEnvelope(progress, 0.45, 0.45);

@@ -1,4 +1,5 @@
-import { createRandom, type Random } from '../scene/createRandom';
+import { createRandom } from '../foods/toolkit/createRandom';
+import type { Random } from '../scene/Random';
 import { createAnimation, type Layer } from './createAnimation';
 import { createRibbon } from './createRibbon';
 import { createSpark } from './createSpark';
@@ -13,35 +14,39 @@ const EMBER_COUNT = 10;
 
 // Front to back. `x` and `y` locate the base relative to the centre, where the food covers it.
 const TONGUES = [
-  { x: -46, y: 52, height: 92 },
-  { x: 48, y: 52, height: 100 },
-  { x: -58, y: 30, height: 116 },
-  { x: 58, y: 28, height: 108 },
-  { x: -16, y: 10, height: 104 },
-  { x: 22, y: 10, height: 98 },
-  { x: -36, y: 14, height: 128 },
-  { x: 38, y: 14, height: 132 },
-  { x: 2, y: 16, height: 140 },
+  { x: -2, y: 58, height: 112 },
+  { x: -26, y: 54, height: 96 },
+  { x: 24, y: 56, height: 88 },
+  { x: -50, y: 46, height: 84 },
+  { x: 48, y: 46, height: 104 },
+  { x: -56, y: 28, height: 118 },
+  { x: 60, y: 28, height: 96 },
+  { x: 18, y: 14, height: 108 },
+  { x: -30, y: 16, height: 118 },
+  { x: 38, y: 18, height: 134 },
+  { x: -6, y: 20, height: 144 },
 ];
 
 const CORE_STOPS: GradientStop[] = [
-  [0, '#FFF6D0', 0],
-  [0.25, '#FFF6D0', 0.95],
-  [0.65, '#FFDD55', 0.9],
-  [1, '#FFB020', 0.3],
+  [0, '#FFD54A', 0],
+  [0.12, '#FFD54A', 0.1],
+  [0.42, '#FFF2B8', 0.85],
+  [0.7, '#FFD54A', 0.8],
+  [1, '#FFA81E', 0.2],
 ];
 const BODY_STOPS: GradientStop[] = [
-  [0, '#FFB52E', 0],
-  [0.2, '#FFB52E', 0.85],
-  [0.55, '#FF8418', 0.9],
-  [0.8, '#FA5510', 0.8],
-  [1, '#E0300A', 0.35],
+  [0, '#FF7A14', 0],
+  [0.08, '#FF7A14', 0.1],
+  [0.32, '#FFA524', 0.8],
+  [0.58, '#FF7A14', 0.88],
+  [0.82, '#FA500E', 0.75],
+  [1, '#E0300A', 0.3],
 ];
 
-function createTongueLayer(random: Random, { x, y, height }: (typeof TONGUES)[number]): Layer {
-  const samples = sampleInterval(random(1, 6), random(34, 44), 9);
-  const wavePhase = random(0, 2 * Math.PI);
-  const halfWidth = random(17, 22);
+function createTongueLayer(getRandom: Random, { x, y, height }: (typeof TONGUES)[number]): Layer {
+  const samples = sampleInterval(getRandom(1, 6), getRandom(36, 45), 9);
+  const wavePhase = getRandom(0, 2 * Math.PI);
+  const halfWidth = getRandom(17, 22);
 
   const createFlame = (lengthRatio: number, widthRatio: number, stops: GradientStop[]) => {
     const ribbon = createRibbon(samples, 4, (fraction, progress) => {
@@ -51,7 +56,7 @@ function createTongueLayer(random: Random, { x, y, height }: (typeof TONGUES)[nu
       // The polynomial peaks at 1 where `fraction` is 1/3, and tapers to a cusp at the tip.
       const profile = 6.75 * fraction * (1 - fraction) ** 2;
       return {
-        center: [bulge + 10 * altitude * Math.sin(waveAngle), -height * altitude],
+        center: [bulge + 12 * altitude * Math.sin(waveAngle), -height * altitude],
         halfWidth: halfWidth * widthRatio * profile,
       };
     });
@@ -66,25 +71,25 @@ function createTongueLayer(random: Random, { x, y, height }: (typeof TONGUES)[nu
     shapes: [createFlame(0.72, 0.55, CORE_STOPS), createFlame(1, 1, BODY_STOPS)],
     samples,
     getPose(progress) {
-      const growth = getEnvelope(progress, 0.3, 0.45);
+      const growth = getEnvelope(progress, 0.28, 0.55);
       return {
         position: [CENTER + x, CENTER + y - 22 * progress ** 4],
-        scale: [0.6 + 0.4 * growth, 0.4 + 0.6 * growth],
-        opacity: getEnvelope(progress, 0.12, 0.66),
+        scale: [0.45 + 0.55 * growth, 0.4 + 0.6 * growth],
+        opacity: getEnvelope(progress, 0.12, 0.76),
       };
     },
   };
 }
 
-function createEmberLayer(random: Random, index: number): Layer {
+function createEmberLayer(getRandom: Random, index: number): Layer {
   const x = -70 + (140 * index) / (EMBER_COUNT - 1);
-  const y = random(-46, -10);
-  const drift = 0.3 * x + random(-14, 14);
-  const rise = random(48, 74);
+  const y = getRandom(-46, -10);
+  const drift = 0.3 * x + getRandom(-14, 14);
+  const rise = getRandom(48, 74);
   return {
     name: 'ember',
-    shapes: createSpark(random(2, 3), random(4, 7)),
-    samples: sampleInterval(random(12, 26), FRAME_COUNT - random(2, 6), 6),
+    shapes: createSpark(getRandom(2, 3), getRandom(4, 7)),
+    samples: sampleInterval(getRandom(12, 26), FRAME_COUNT - getRandom(2, 6), 6),
     getPose: (progress) => ({
       position: [
         CENTER + x + drift * progress + 4 * Math.sin(6 * progress + index),
@@ -98,7 +103,7 @@ function createEmberLayer(random: Random, index: number): Layer {
 
 const FLASH_LAYER: Layer = {
   name: 'flash',
-  shapes: [createSoftDisc(CENTER - 2, '#FFB02E', '#FF6410', 1)],
+  shapes: [createSoftDisc(CENTER - 2, '#FF9A1F', '#FF5A08', 1)],
   samples: sampleInterval(1, 48, 10),
   getPose(progress) {
     const scale = 0.7 + 0.3 * easeOut(progress);
@@ -111,9 +116,11 @@ const FLASH_LAYER: Layer = {
 };
 
 export function createFlareUp() {
-  const random = createRandom(4);
-  const tongues = TONGUES.map((tongue) => createTongueLayer(random, tongue));
-  const embers = Array.from({ length: EMBER_COUNT }, (_, index) => createEmberLayer(random, index));
+  const getRandom = createRandom(4);
+  const tongues = TONGUES.map((tongue) => createTongueLayer(getRandom, tongue));
+  const embers = Array.from({ length: EMBER_COUNT }, (_, index) =>
+    createEmberLayer(getRandom, index),
+  );
   return createAnimation({
     name: 'flare_up',
     size: SIZE,

@@ -1,5 +1,5 @@
-import { createRandom, type Random } from '../scene/createRandom';
-import { clampToUnit } from '../scene/interpolation';
+import { createRandom } from '../foods/toolkit/createRandom';
+import type { Random } from '../scene/Random';
 import { createAnimation, FRAME_RATE, type Layer } from './createAnimation';
 import { createSpark } from './createSpark';
 import type { Point } from './property';
@@ -19,7 +19,7 @@ const SPARK_DUTY_CYCLE = 0.25;
 function createSpotLayer([x, y]: Point, index: number): Layer {
   return {
     name: 'hot spot',
-    shapes: [createSoftDisc(78, '#FF9A2E', '#FF4E0A', 0.42)],
+    shapes: [createSoftDisc(78, '#FF5C05', '#FF4000', 0.36)],
     samples: sampleLoop(FRAME_COUNT, 24, index / SPOT_CENTERS.length),
     getPose(progress) {
       const angle = Math.PI * progress + 2 * index;
@@ -35,16 +35,16 @@ function createSpotLayer([x, y]: Point, index: number): Layer {
   };
 }
 
-function createSparkLayer(random: Random, index: number): Layer {
-  const [x, y] = [random(130, 382), random(220, 440)];
-  const drift = random(-36, 36);
-  const rise = random(110, 170);
+function createSparkLayer(getRandom: Random, index: number): Layer {
+  const [x, y] = [getRandom(130, 382), getRandom(220, 440)];
+  const drift = getRandom(-36, 36);
+  const rise = getRandom(110, 170);
   return {
     name: 'spark',
-    shapes: createSpark(random(1.8, 2.6), random(4, 7)),
-    samples: sampleLoop(FRAME_COUNT, 40, (index + random(0, 0.7)) / SPARK_COUNT),
+    shapes: createSpark(getRandom(1.8, 2.6), getRandom(4, 7)),
+    samples: sampleLoop(FRAME_COUNT, 40, (index + getRandom(0, 0.7)) / SPARK_COUNT),
     getPose(progress) {
-      const age = clampToUnit(progress / SPARK_DUTY_CYCLE);
+      const age = Math.min(1, progress / SPARK_DUTY_CYCLE);
       const swayAngle = 6 * age + index;
       return {
         position: [x + drift * age + 9 * Math.sin(swayAngle), y - rise * age],
@@ -56,8 +56,10 @@ function createSparkLayer(random: Random, index: number): Layer {
 }
 
 export function createHotSpots() {
-  const random = createRandom(21);
-  const sparks = Array.from({ length: SPARK_COUNT }, (_, index) => createSparkLayer(random, index));
+  const getRandom = createRandom(21);
+  const sparks = Array.from({ length: SPARK_COUNT }, (_, index) =>
+    createSparkLayer(getRandom, index),
+  );
   return createAnimation({
     name: 'hot_spots',
     size: 512,

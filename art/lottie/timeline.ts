@@ -1,10 +1,10 @@
-import { interpolateLinear, smoothStep } from '../scene/interpolation';
+import { mixValues, smoothStep } from '../foods/renderer/interpolation';
 import type { Sample } from './property';
 
 /** Samples one pass of progress from `startFrame` to `endFrame`. */
 export function sampleInterval(startFrame: number, endFrame: number, stepCount: number): Sample[] {
   return Array.from({ length: stepCount + 1 }, (_, step) => ({
-    frame: Math.round(interpolateLinear(startFrame, endFrame, step / stepCount)),
+    frame: Math.round(mixValues(startFrame, endFrame, step / stepCount)),
     progress: step / stepCount,
   }));
 }

@@ -1,13 +1,13 @@
-import { interpolateLinear } from './interpolation';
+import { mixValues } from '../foods/renderer/interpolation';
 
 /** sRGB channels from 0 to 255. */
 export type Rgb = readonly [red: number, green: number, blue: number];
 
 export function mixColors(start: Rgb, end: Rgb, fraction: number): Rgb {
   return [
-    interpolateLinear(start[0], end[0], fraction),
-    interpolateLinear(start[1], end[1], fraction),
-    interpolateLinear(start[2], end[2], fraction),
+    mixValues(start[0], end[0], fraction),
+    mixValues(start[1], end[1], fraction),
+    mixValues(start[2], end[2], fraction),
   ];
 }
 

@@ -1,6 +1,7 @@
-import type { Random } from './createRandom';
-import { interpolateLinear, smoothStep } from './interpolation';
-import { sampleCellBorderDistance, sampleFractalNoise, sampleNoise } from './noise';
+import type { Random } from './Random';
+import { mixValues, smoothStep } from '../foods/renderer/interpolation';
+import { sampleCellBorderDistance } from '../foods/renderer/noise';
+import { sampleSeededFractalNoise, sampleSeededNoise } from './seededNoise';
 
 export interface LumpSurface {
   height: number;
@@ -35,59 +36,64 @@ function intersectPlanes(planes: Plane[], x: number, y: number, bevel: number): 
   }, Infinity);
 }
 
-export function createLump(random: Random, radius: number): Lump {
-  const seed = Math.floor(random(0, 100_000));
-  const grainAngle = random(0, Math.PI);
+export function createLump(getRandom: Random, radius: number): Lump {
+  const seed = Math.floor(getRandom(0, 100_000));
+  const grainAngle = getRandom(0, Math.PI);
   const grainX = Math.cos(grainAngle);
   const grainY = Math.sin(grainAngle);
-  const elongation = random(0.05, 0.3);
-  const ashBias = random(-0.12, 0.1);
-  const sideCount = Math.floor(random(5, 8));
+  const elongation = getRandom(0.05, 0.3);
+  const ashBias = getRandom(-0.08, 0.14);
+  const sideCount = Math.floor(getRandom(5, 7));
   const sides = Array.from({ length: sideCount }, (_, index) => {
-    const angle = ((index + random(-0.2, 0.2)) / sideCount) * 2 * Math.PI;
-    const distance = radius * random(0.8, 1) * (1 + elongation * Math.cos(2 * angle));
+    const angle = ((index + getRandom(-0.2, 0.2)) / sideCount) * 2 * Math.PI;
+    const distance = radius * getRandom(0.8, 1) * (1 + elongation * Math.cos(2 * angle));
     return createPlane(grainAngle + angle, 1, distance);
   });
   const facets = [
-    createPlane(random(0, 2 * Math.PI), random(0, 0.3), radius * 0.45),
+    createPlane(getRandom(0, 2 * Math.PI), getRandom(0, 0.3), radius * 0.45),
     ...sides.map((_, index) => {
-      const slope = random(0.45, 1.1);
-      return createPlane(index + random(0, 1), slope, radius * (0.45 + slope * random(0.35, 0.7)));
+      const slope = getRandom(0.45, 1.1);
+      return createPlane(
+        index + getRandom(0, 1),
+        slope,
+        radius * (0.45 + slope * getRandom(0.35, 0.7)),
+      );
     }),
   ];
 
   return {
     getEdgeDistance: (x, y) =>
-      intersectPlanes(sides, x, y, radius * 0.28) +
-      14 * (sampleFractalNoise(x / 30, y / 30, seed) - 0.5),
+      intersectPlanes(sides, x, y, radius * 0.18) +
+      10 * (sampleSeededFractalNoise(x / 30, y / 30, seed) - 0.5),
 
     getSurface(x, y, edgeDistance) {
-      const roughness = sampleFractalNoise(x / 13, y / 13, seed + 10);
+      const roughness = sampleSeededFractalNoise(x / 13, y / 13, seed + 10);
       const along = x * grainX + y * grainY + 8 * roughness;
       const across = y * grainX - x * grainY + 5 * roughness;
-      const grain = sampleNoise(along / 60, across / 4.5, seed + 20);
+      const grain = sampleSeededNoise(along / 60, across / 4.5, seed + 20);
       const rim = smoothStep(radius * 0.45, 0, edgeDistance);
-      const crackMask = smoothStep(0.35, 0.75, sampleNoise(x / 50, y / 50, seed + 30) + 0.15 * rim);
-      const crackDistance = sampleCellBorderDistance(along / 58, across / 34, seed + 40);
-      const crack = crackMask * smoothStep(0.03 + 0.08 * crackMask, 0, crackDistance);
-      const ashNoise = sampleFractalNoise(along / 52, across / 34, seed + 50);
-      const speckle = sampleNoise(x / 2.2, y / 2.2, seed + 60);
-      const ash = smoothStep(0.48, 0.78, ashNoise + ashBias + 0.16 * rim + 0.1 * speckle);
+      // Only part of a lump is alight; cracks and the glowing rim are confined to that part.
+      const burn = smoothStep(0.35, 0.85, sampleSeededNoise(x / 95, y / 95, seed + 30));
+      const crackDistance = sampleCellBorderDistance(along / 46 + seed, across / 30);
+      const crack = smoothStep(0.1, 0.6, burn) * smoothStep(0.04 + 0.08 * burn, 0, crackDistance);
+      const ashNoise = sampleSeededFractalNoise(along / 52, across / 34, seed + 50);
+      const speckle = sampleSeededNoise(x / 2.2, y / 2.2, seed + 60);
+      const ash = smoothStep(0.56, 0.8, ashNoise + ashBias + 0.16 * rim + 0.1 * speckle);
       const undercut = smoothStep(13, -4, edgeDistance);
+      const crackEmissivity = crack * burn * (0.7 + 0.35 * rim);
+      const rimEmissivity = (0.7 * rim + 0.2 * undercut) * (0.16 + 0.84 * burn) * (0.4 + roughness);
       return {
         height:
           intersectPlanes(facets, x, y, 5) +
-          3 * roughness +
+          2.2 * roughness +
           1.3 * grain * (1 - ash) +
           1.5 * ash -
           3 * crack -
           14 * undercut,
         albedo:
-          interpolateLinear(0.15 + 0.04 * grain, 0.42 + 0.08 * speckle, ash) * (1 - 0.85 * crack),
-        emissivity: Math.max(
-          0.8 * crack,
-          (0.42 * rim + 0.5 * undercut) * (0.45 + roughness) * (1 - 0.3 * ash),
-        ),
+          mixValues(0.14 + 0.04 * grain, 0.4 + 0.12 * speckle, ash) *
+          (1 - 0.8 * Math.max(crack, undercut ** 2)),
+        emissivity: Math.max(crackEmissivity, rimEmissivity),
       };
     },
   };

@@ -1,20 +1,20 @@
-import type { Random } from './createRandom';
+import type { Random } from './Random';
 
-const LEAF_SPACING = 4.6;
+const LEAF_SPACING = 5.8;
 
 /** SVG markup of a sprig that starts at the origin and extends `length` pixels along +x. */
-export function drawRosemary(random: Random, length: number): string {
+export function drawRosemary(getRandom: Random, length: number): string {
   const bend = length * 0.16;
   const leafCount = Math.round(length / LEAF_SPACING);
   const leaves = Array.from({ length: leafCount }, (_, index) => {
     const progress = 0.14 + (0.86 * index) / (leafCount - 1);
     const side = index % 2 === 0 ? 1 : -1;
-    const angle = side * random(16, 58) * (1 - 0.6 * progress ** 5) - 18 * progress;
-    const scale = random(0.8, 1.15) * (1 - 0.35 * progress ** 2);
-    const hue = random(92, 122);
-    const lightness = random(22, 35);
+    const angle = side * getRandom(10, 60) * (1 - 0.6 * progress ** 5) - 18 * progress;
+    const scale = getRandom(0.8, 1.15) * (1 - 0.35 * progress ** 2);
+    const hue = getRandom(84, 112);
+    const lightness = getRandom(22, 35);
     return `<g transform="translate(${length * progress} ${-bend * progress ** 2}) rotate(${angle}) scale(${scale} ${side * scale})">
-      <path d="M0 0C14-7 44-8 58 2C44 6 16 5 0 0Z" fill="hsl(${hue},36%,${lightness}%)" stroke="#14260F" stroke-opacity=".55"/>
+      <path d="M0 0C14-7 44-8 58 2C44 6 16 5 0 0Z" fill="hsl(${hue},32%,${lightness}%)" stroke="#14260F" stroke-opacity=".55"/>
       <path d="M7-1Q32-5 52 0" fill="none" stroke="hsl(${hue},34%,${lightness + 22}%)" stroke-width="1.6" stroke-linecap="round"/>
     </g>`;
   });

@@ -1,10 +1,10 @@
 import type { Sharp } from 'sharp';
 import { mixColors, scaleColor, type Rgb } from './color';
 import { computeDiffuseLight } from './computeDiffuseLight';
-import { createRandom } from './createRandom';
+import { createRandom } from '../foods/toolkit/createRandom';
 import { drawRosemary } from './drawRosemary';
-import { smoothStep } from './interpolation';
-import { sampleFractalNoise, sampleNoise } from './noise';
+import { smoothStep } from '../foods/renderer/interpolation';
+import { sampleSeededFractalNoise, sampleSeededNoise } from './seededNoise';
 import { rasterizeSvg } from './rasterizeSvg';
 import { renderPixels, type Pixel } from './renderPixels';
 
@@ -36,13 +36,14 @@ function getWoodColor(x: number, y: number): Rgb {
   const stavePosition = (y - MARGIN) / STAVE_HEIGHT;
   const seed = 20 + 10 * Math.floor(stavePosition);
   // A stave is a plane through cylindrical growth rings; its varying depth forms the arches.
-  const across = (stavePosition % 1) * STAVE_HEIGHT - 170 * sampleNoise(x / 1100, 0, seed);
-  const depth = 30 + 0.06 * x + 44 * sampleNoise(x / 460, 0, seed + 1);
-  const ringRadius = Math.hypot(across, depth) + 9 * sampleFractalNoise(x / 170, y / 26, seed + 2);
+  const across = (stavePosition % 1) * STAVE_HEIGHT - 170 * sampleSeededNoise(x / 1100, 0, seed);
+  const depth = 30 + 0.06 * x + 44 * sampleSeededNoise(x / 460, 0, seed + 1);
+  const ringRadius =
+    Math.hypot(across, depth) + 9 * sampleSeededFractalNoise(x / 170, y / 26, seed + 2);
   const ringPhase = (ringRadius / 11) % 1;
   const ring = smoothStep(0.2, 0.85, ringPhase) * smoothStep(1, 0.85, ringPhase);
-  const pores = smoothStep(0.55, 0.95, sampleNoise(x / 22, y / 1.4, seed + 3));
-  const tone = sampleNoise(ringRadius / 46, 0, seed + 4);
+  const pores = smoothStep(0.55, 0.95, sampleSeededNoise(x / 22, y / 1.4, seed + 3));
+  const tone = sampleSeededNoise(ringRadius / 46, 0, seed + 4);
   const joint = smoothStep(0.012, 0, Math.abs(stavePosition - Math.round(stavePosition)));
   return mixColors(EARLYWOOD, LATEWOOD, 0.24 * ring + 0.14 * pores + 0.5 * tone + 0.25 * joint);
 }
@@ -60,14 +61,14 @@ function shadeBoard(x: number, y: number): Pixel {
 }
 
 export async function renderBoard(): Promise<Sharp> {
-  const random = createRandom(3);
+  const getRandom = createRandom(3);
   const garnish = rasterizeSvg(
     WIDTH,
     HEIGHT,
     `<filter id="shadow" filterUnits="userSpaceOnUse"><feDropShadow dx="3" dy="6" stdDeviation="4" flood-color="#241002" flood-opacity=".65"/></filter>
     <g filter="url(#shadow)">
-      <g transform="translate(764 609) rotate(-52)">${drawRosemary(random, 120)}</g>
-      <g transform="translate(690 636) rotate(-18)">${drawRosemary(random, 262)}</g>
+      <g transform="translate(738 612) rotate(-58)">${drawRosemary(getRandom, 120)}</g>
+      <g transform="translate(676 634) rotate(-18)">${drawRosemary(getRandom, 262)}</g>
     </g>`,
   );
   return renderPixels(WIDTH, HEIGHT, shadeBoard).composite([

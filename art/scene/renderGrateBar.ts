@@ -1,7 +1,7 @@
 import type { Sharp } from 'sharp';
 import { addColors, scaleColor, type Rgb } from './color';
-import { smoothStep } from './interpolation';
-import { sampleFractalNoise } from './noise';
+import { smoothStep } from '../foods/renderer/interpolation';
+import { sampleSeededFractalNoise } from './seededNoise';
 import { renderPixels } from './renderPixels';
 
 const WIDTH = 48;
@@ -16,7 +16,7 @@ export function renderGrateBar(): Sharp {
   return renderPixels(WIDTH, HEIGHT, (x, y) => {
     // -1 at the bar's left edge, 1 at its right edge.
     const offset = (x - BAR_CENTER) / BAR_RADIUS;
-    const soot = smoothStep(0.35, 0.8, sampleFractalNoise(x / 16, y / 22, 4));
+    const soot = smoothStep(0.35, 0.8, sampleSeededFractalNoise(x / 16, y / 22, 4));
     const diffuse = 0.2 + 0.7 * smoothStep(1, 0, Math.abs(offset + 0.28));
     const specular = smoothStep(0.3, 0, Math.abs(offset + 0.34));
     const rimLight = smoothStep(0.5, 1, offset) + 0.4 * smoothStep(-0.75, -1, offset);

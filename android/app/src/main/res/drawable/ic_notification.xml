@@ -8,12 +8,12 @@
         android:translateX="450"
         android:translateY="450">
         <path
-            android:pathData="M-112 250L-172 382M112 250L172 382M-56-394H56M0-394V-320M214-236L246-268M-279 24A283 283 0 1 1 279 24"
+            android:pathData="M-300 53A305 305 0 1 1 300 53M-58-400H58M0-400V-320M222-222L264-264M-124 262L-170 382M124 262L170 382"
             android:strokeColor="#FFFFFFFF"
             android:strokeLineCap="round"
-            android:strokeWidth="66" />
+            android:strokeWidth="62" />
         <path
             android:fillColor="#FFFFFFFF"
-            android:pathData="M-270 84H270Q292 84 283 105A310 310 0 0 1-283 105Q-292 84-270 84ZM0-232C8-166 62-146 92-104C100-116 104-128 104-142C170-66 150 54 0 54C-140 54-158-48-96-128C-94-104-86-88-72-78C-82-140-56-196 0-232Z" />
+            android:pathData="M-286 116H286Q316 116 303 145A336 336 0 0 1-303 145Q-316 116-286 116ZM22-238C6-168 72-150 88-88C104-100 114-118 116-140C158-92 172-44 166-2C160 44 128 76 92 90H-92C-136 72-166 34-166-14C-166-58-142-84-124-122C-116-98-104-82-86-72C-100-146-52-210 22-238Z" />
     </group>
 </vector>
