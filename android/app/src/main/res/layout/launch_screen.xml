@@ -1,0 +1,7 @@
+<!-- Matches the system's splash screen, and shows until JavaScript sets the root screen. -->
+<ImageView xmlns:android="http://schemas.android.com/apk/res/android"
+    android:layout_width="match_parent"
+    android:layout_height="match_parent"
+    android:contentDescription="@string/app_name"
+    android:scaleType="center"
+    android:src="@drawable/launch_logo" />
