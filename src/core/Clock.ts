@@ -10,6 +10,12 @@ export interface Clock {
   scheduleTimeout(callback: () => void, delayMs: number): () => void;
 }
 
+/** `Clock.scheduleTimeout` on the runtime's own timers. */
+export function scheduleTimeout(callback: () => void, delayMs: number): () => void {
+  const timeoutId = setTimeout(callback, delayMs);
+  return () => clearTimeout(timeoutId);
+}
+
 /**
  * One instant on all three clocks. Timer time is epoch milliseconds that ignore changes of the
  * wall clock. Within the anchor's boot (equal `bootCount`, no smaller monotonic reading) it is

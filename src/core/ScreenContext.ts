@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent } from 'react';
+import { createRequiredContext } from './createRequiredContext';
+import type { Navigator } from './Navigator';
+
+export const [NavigatorContext, useNavigator] =
+  createRequiredContext<Navigator>('NavigatorContext');
+
+/** True while the app is in the foreground and the screen can be seen, under a sheet too. */
+export const [IsVisibleContext, useIsVisible] = createRequiredContext<boolean>('IsVisibleContext');
+
+/** True for the topmost screen. */
+export const [IsFocusedContext, useIsFocused] = createRequiredContext<boolean>('IsFocusedContext');
+
+/** Calls `onBack` instead of closing the screen when Android's back button is pressed. */
+export function useBackHandler(onBack: () => void): void {
+  const navigator = useNavigator();
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent(onBack);
+  useEffect(
+    () => (isFocused ? navigator.interceptBack(() => handleBack()) : undefined),
+    [navigator, isFocused],
+  );
+}

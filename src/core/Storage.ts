@@ -1,0 +1,101 @@
+import type { ZodType } from 'zod';
+import type { Database, Statement } from './Database';
+import { migrateDatabase, MIGRATIONS } from './migrateDatabase';
+
+export interface StorageFailure {
+  type: 'open' | 'read' | 'write';
+  cause: unknown;
+}
+
+export type Storage = ReturnType<typeof createStorage>;
+
+/** Database access that reports failures instead of throwing, so timers outlive a storage fault. */
+export function createStorage(
+  openDatabase: () => Database,
+  reportFailure: (failure: StorageFailure) => void,
+) {
+  const database = openMigratedDatabase();
+  const commitStatementProviders: (() => Statement)[] = [];
+  let pendingStatements: Statement[] = [];
+  /** The inverse operations of the open transaction, or null outside of one. */
+  let openJournal: (() => void)[] | null = null;
+
+  function openMigratedDatabase(): Database | null {
+    try {
+      const openedDatabase = openDatabase();
+      migrateDatabase(openedDatabase, MIGRATIONS);
+      return openedDatabase;
+    } catch (cause) {
+      reportFailure({ type: 'open', cause });
+      return null;
+    }
+  }
+
+  /** Returns the rows that match `schema`. The others are reported and stay in the database. */
+  function readRows<Row>(schema: ZodType<Row>, statement: Statement): Row[] {
+    try {
+      return (database?.execute(statement) ?? []).flatMap((row) => {
+        const result = schema.safeParse(row);
+        if (!result.success) reportFailure({ type: 'read', cause: result.error });
+        return result.success ? [result.data] : [];
+      });
+    } catch (cause) {
+      reportFailure({ type: 'read', cause });
+      return [];
+    }
+  }
+
+  /**
+   * Atomically writes the pending statements, then `statements`. On failure it returns false;
+   * the pending statements are kept for the next commit, and `statements` are dropped.
+   */
+  function commit(statements: Statement[] = []): boolean {
+    const batch = [...pendingStatements, ...statements];
+    if (database === null) return false;
+    if (batch.length === 0) return true;
+    try {
+      database.executeBatch([...batch, ...commitStatementProviders.map((provide) => provide())]);
+      pendingStatements = [];
+      return true;
+    } catch (cause) {
+      reportFailure({ type: 'write', cause });
+      return false;
+    }
+  }
+
+  /** Persists a change that is already applied in memory. `revert` is its inverse. */
+  function write(statement: Statement, revert: () => void): void {
+    if (database !== null) pendingStatements.push(statement);
+    if (openJournal === null) commit();
+    else openJournal.push(revert);
+  }
+
+  /**
+   * Commits all writes of `applyChanges` together; a nested call joins the outer transaction.
+   * Returns a function that reverts those writes.
+   */
+  function runTransaction(applyChanges: () => void): () => void {
+    const outerJournal = openJournal;
+    const journal: (() => void)[] = [];
+    openJournal = journal;
+    try {
+      applyChanges();
+    } finally {
+      openJournal = outerJournal;
+      if (outerJournal === null) commit();
+      else outerJournal.push(...journal);
+    }
+    return () => void runTransaction(() => [...journal].reverse().forEach((revert) => revert()));
+  }
+
+  return {
+    isAvailable: database !== null,
+    readRows,
+    commit,
+    write,
+    runTransaction,
+    appendToEveryCommit(provideStatement: () => Statement): void {
+      commitStatementProviders.push(provideStatement);
+    },
+  };
+}

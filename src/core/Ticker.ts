@@ -1,0 +1,53 @@
+import { SECOND_MS } from './duration';
+import { createEmitter } from './Emitter';
+import type { ReadableStore } from './Store';
+import type { TimerClock } from './TimerClock';
+
+/** The displayed time. It changes once per second, and has no timeout without a subscriber. */
+export interface Ticker extends ReadableStore<number> {
+  /** Ticks now, and shifts later ticks so that one of them falls exactly on `deadlineMs`. */
+  alignTo(deadlineMs: number): void;
+}
+
+export function createTicker(clock: TimerClock): Ticker {
+  const ticks = createEmitter();
+  let subscriberCount = 0;
+  let phaseMs = 0;
+  let alignedAtMs = clock.getNowMs();
+  let cancelTimeout = () => {};
+
+  function getLatestTickMs(): number {
+    return phaseMs + Math.floor((clock.getNowMs() - phaseMs) / SECOND_MS) * SECOND_MS;
+  }
+
+  function restartTimeout(): void {
+    cancelTimeout();
+    if (subscriberCount === 0) return;
+    const delayMs = getLatestTickMs() + SECOND_MS - clock.getNowMs();
+    cancelTimeout = clock.scheduleTimeout(emitTick, delayMs);
+  }
+
+  function emitTick(): void {
+    restartTimeout();
+    ticks.emit();
+  }
+
+  return {
+    get: () => Math.max(alignedAtMs, getLatestTickMs()),
+    subscribe(listener) {
+      const unsubscribe = ticks.subscribe(listener);
+      subscriberCount += 1;
+      if (subscriberCount === 1) restartTimeout();
+      return () => {
+        unsubscribe();
+        subscriberCount -= 1;
+        if (subscriberCount === 0) cancelTimeout();
+      };
+    },
+    alignTo(deadlineMs) {
+      phaseMs = deadlineMs % SECOND_MS;
+      alignedAtMs = clock.getNowMs();
+      emitTick();
+    },
+  };
+}
