@@ -1,0 +1,4 @@
+/** "1 flip", "3 flips". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
