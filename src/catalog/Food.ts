@@ -34,7 +34,7 @@ export const foodSchema = z.object({
   flipsRequired: z.int().min(1).max(3),
   donenessTargets: z.array(donenessSchema).min(1),
   defaultDoneness: donenessSchema,
-  /** Has an entry for each of `donenessTargets`. */
+  /** A bundled food has an entry for each of `donenessTargets`. */
   targetTempC: z.partialRecord(donenessSchema, z.number()),
   restSeconds: z.int().nonnegative(),
   safetyClass: safetyClassSchema,

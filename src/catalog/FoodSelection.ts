@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { donenessSchema, type Food, thicknessSchema } from './Food';
+
+export const MAX_QUANTITY = 99;
+const MAX_LABEL_LENGTH = 20;
+
+/** A food with the user's options. Grill items, plan steps and recent foods all extend it. */
+export const foodSelectionSchema = z.object({
+  foodId: z.string(),
+  thickness: thicknessSchema,
+  doneness: donenessSchema,
+  quantity: z.int().min(1).max(MAX_QUANTITY),
+  label: z.string(),
+});
+
+export type FoodSelection = z.infer<typeof foodSelectionSchema>;
+
+export function getDefaultSelection(food: Pick<Food, 'id' | 'defaultDoneness'>): FoodSelection {
+  return {
+    foodId: food.id,
+    thickness: 'medium',
+    doneness: food.defaultDoneness,
+    quantity: 1,
+    label: '',
+  };
+}
+
+/** Drops the other fields of a record that extends FoodSelection. */
+export function pickSelection({
+  foodId,
+  thickness,
+  doneness,
+  quantity,
+  label,
+}: FoodSelection): FoodSelection {
+  return { foodId, thickness, doneness, quantity, label };
+}
+
+/** Composes accents, trims, and collapses runs of whitespace. */
+export function normalizeText(text: string): string {
+  return text.normalize('NFC').trim().replace(/\s+/g, ' ');
+}
+
+/** Returns the message for a `text` of more than `maxLength` code points after normalization. */
+export function validateLength(text: string, maxLength: number): string | undefined {
+  const isTooLong = [...normalizeText(text)].length > maxLength;
+  return isTooLong ? `Use ${maxLength} characters or fewer` : undefined;
+}
+
+export function validateLabel(label: string): string | undefined {
+  return validateLength(label, MAX_LABEL_LENGTH);
+}
