@@ -6,6 +6,12 @@ export type AlarmSoundName = 'alarm_flip' | 'alarm_ready' | 'alarm_overdone' | '
 
 export type AlarmActionType = 'flip' | 'take_off' | 'extend';
 
+export const ALARM_ACTION_TITLES: Record<AlarmActionType, string> = {
+  flip: 'Flipped',
+  take_off: 'Took it off',
+  extend: '+1 min',
+};
+
 /**
  * An alarm that an action schedules, as a piecewise linear function of the action's time.
  * `points` are `[actionAtMs, fireAtMs]` pairs with strictly increasing `actionAtMs`. An action
