@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { layout } from '../../ui/layout';
+import { Pressable } from '../../ui/Pressable';
+import { Text } from '../../ui/Text';
+import { colors, radii, sizes } from '../../ui/theme';
+import { TickingString } from '../../ui/TickingString';
+import {
+  EVENT_APPEARANCES,
+  formatEventTime,
+  formatEventTitle,
+  formatFollowingEvent,
+  joinHints,
+  joinSubjects,
+} from './eventAppearances';
+import type { QueuedEvent } from './CookEvent';
+import { getEventBatch, isActionable, useEventQueue } from './EventQueue';
+
+/** Longer titles use a smaller font. */
+const MAX_SHORT_TITLE_LENGTH = 16;
+
+interface Props {
+  event: QueuedEvent;
+  /** The whole queue, for the events that are confirmed together with `event` or follow it. */
+  events: QueuedEvent[];
+  /** A further button, before the main one. */
+  accessory?: ReactNode;
+  testID: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Counts down to an event, and once it is due confirms it in one tap. */
+export function EventBar({ event, events, accessory, testID, style }: Props) {
+  const { confirmEvents } = useEventQueue();
+  const { color, confirmLabel } = EVENT_APPEARANCES[event.kind];
+  const batch = getEventBatch(events, event);
+  const title = formatEventTitle({ ...event, subject: joinSubjects(batch) });
+  const followingEvent = events.find((other) => !batch.includes(other));
+  const detail = joinHints(batch) || (followingEvent && formatFollowingEvent(followingEvent));
+
+  return (
+    <View
+      testID={testID}
+      style={[layout.row, styles.bar, event.isDue && { backgroundColor: colors[color] }, style]}
+    >
+      <View accessible style={layout.fill}>
+        <Text
+          variant="heading"
+          size={title.length > MAX_SHORT_TITLE_LENGTH ? 19 : 24}
+          maxScale={1.2}
+          color={event.isDue ? 'textOnAccent' : 'textPrimary'}
+          numberOfLines={3}
+        >
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text
+            variant="smallLabel"
+            size={13}
+            maxScale={1.2}
+            color={event.isDue ? 'textOnAccent' : 'textSecondary'}
+            numberOfLines={event.isDue ? 4 : 1}
+          >
+            {detail}
+          </Text>
+        )}
+      </View>
+      {accessory}
+      {isActionable(event) ? (
+        <Pressable
+          onPress={() => confirmEvents(batch)}
+          style={[layout.centered, styles.button, event.isDue && styles.dueButton]}
+        >
+          <Text variant="label" maxScale={1.1} color={event.isDue ? color : 'textOnAccent'}>
+            {confirmLabel}
+          </Text>
+        </Pressable>
+      ) : (
+        <Text variant="title" maxScale={1.1} style={styles.countdown}>
+          <TickingString format={(nowMs) => formatEventTime(event, nowMs)} />
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 68,
+    padding: 6,
+    paddingLeft: 14,
+    borderRadius: radii.medium,
+    backgroundColor: colors.surfaceRaised,
+  },
+  button: {
+    minWidth: 84,
+    minHeight: sizes.largeTouchTarget,
+    paddingHorizontal: 12,
+    borderRadius: radii.small,
+    backgroundColor: colors.textPrimary,
+  },
+  dueButton: { backgroundColor: colors.textOnAccent },
+  countdown: { paddingRight: 8 },
+});

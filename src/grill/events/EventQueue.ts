@@ -1,0 +1,73 @@
+import type { Core } from '../../core/Core';
+import { createRequiredContext } from '../../core/createRequiredContext';
+import { createDeadlineTimer } from '../../core/DeadlineTimer';
+import { createStore } from '../../core/Store';
+import { throttleTaps } from '../../core/throttleTaps';
+import type { Undo } from '../Undo';
+import type { CookEventSource, QueuedEvent } from './CookEvent';
+import { EVENT_APPEARANCES, joinSubjects } from './eventAppearances';
+
+/** Lower is more urgent. Plan reminders never hide food that is on the grill. */
+function getPriority({ kind, isDue }: QueuedEvent): number {
+  if (kind === 'light_grill' || kind === 'start_plan') return 5;
+  if (kind === 'resume') return 4;
+  if (kind === 'overdone') return 0;
+  if (isDue) return 1;
+  return kind === 'start' ? 2 : 3;
+}
+
+/** True when the event can be confirmed now. */
+export function isActionable(event: QueuedEvent): boolean {
+  return event.isDue || event.dueAtMs === null;
+}
+
+/** Returns `event` followed by the other events that the same tap confirms. */
+export function getEventBatch(events: QueuedEvent[], event: QueuedEvent): QueuedEvent[] {
+  const getLabel = ({ kind }: QueuedEvent) => EVENT_APPEARANCES[kind].confirmLabel;
+  if (!isActionable(event) || event.kind === 'start_plan') return [event];
+  const others = events.filter(
+    (other) => other !== event && isActionable(other) && getLabel(other) === getLabel(event),
+  );
+  return [event, ...others];
+}
+
+export type EventQueue = ReturnType<typeof createEventQueue>;
+
+/** The events of all `sources`, most urgent first. Every "next" display reads this one order. */
+export function createEventQueue(core: Core, undo: Undo, sources: CookEventSource[]) {
+  const events = createStore<QueuedEvent[]>([]);
+  const timer = createDeadlineTimer(core, updateEvents);
+
+  function updateEvents(): void {
+    const nowMs = core.clock.getNowMs();
+    const sortedEvents = sources
+      .flatMap((source) => source.get())
+      .map((event) => ({ ...event, isDue: event.dueAtMs !== null && event.dueAtMs <= nowMs }))
+      .sort((a, b) => getPriority(a) - getPriority(b) || (a.dueAtMs ?? 0) - (b.dueAtMs ?? 0));
+    const deadlinesMs = sortedEvents.flatMap(({ dueAtMs }) => dueAtMs ?? []);
+
+    timer.scheduleEarliest(deadlinesMs.filter((dueAtMs) => dueAtMs > nowMs));
+    core.ticker.alignTo(deadlinesMs[0] ?? nowMs);
+    events.set(sortedEvents);
+  }
+
+  function confirmEvents(batch: QueuedEvent[]): void {
+    const confirmAll = () => batch.forEach((event) => event.onConfirm());
+    const undoVerb = batch[0] && EVENT_APPEARANCES[batch[0].kind].undoVerb;
+    if (undoVerb && batch.length > 1)
+      undo.runUndoable(`${undoVerb} ${joinSubjects(batch)}`, confirmAll);
+    else core.storage.runTransaction(confirmAll);
+  }
+
+  for (const source of sources) source.subscribe(updateEvents);
+  updateEvents();
+
+  return {
+    get: events.get,
+    subscribe: events.subscribe,
+    confirmEvents: throttleTaps(core.clock.getNowMs, confirmEvents),
+  };
+}
+
+export const [EventQueueContext, useEventQueue] =
+  createRequiredContext<EventQueue>('EventQueueContext');

@@ -1,0 +1,42 @@
+import type { Catalog } from '../../catalog/Catalog';
+import { deriveStore } from '../../core/Store';
+import type { Settings } from '../../settings/Settings';
+import { getTakeOffHint, type GrillItem } from '../GrillItem';
+import type { GrillItems } from '../GrillItems';
+import { getOverdoneAtMs, getSideEndMs, isLastSide } from '../timer/ItemTimer';
+import type { CookEvent, CookEventSource } from './CookEvent';
+
+export function createItemEventSource(
+  items: GrillItems,
+  catalog: Catalog,
+  settings: Settings,
+): CookEventSource {
+  function getItemEvent(item: GrillItem): CookEvent {
+    const { id, state } = item;
+    const food = catalog.getFood(item.foodId);
+    const base = { id, itemId: id, subject: catalog.getName(item), artId: food.artId };
+    const takeOff = {
+      hint: getTakeOffHint(item, food, settings.units.get()),
+      onConfirm: () => items.takeOffItem(id),
+    };
+
+    if (state === 'placed')
+      return { ...base, kind: 'start', dueAtMs: null, onConfirm: () => items.startItem(id) };
+    if (state === 'paused')
+      return { ...base, kind: 'resume', dueAtMs: null, onConfirm: () => items.resumeItem(id) };
+    if (state === 'overdone')
+      return { ...base, ...takeOff, kind: 'overdone', dueAtMs: getOverdoneAtMs(item) };
+    if (isLastSide(item))
+      return { ...base, ...takeOff, kind: 'take_off', dueAtMs: getSideEndMs(item) };
+    return {
+      ...base,
+      kind: 'flip',
+      dueAtMs: getSideEndMs(item),
+      onConfirm: () => items.flipItem(id),
+    };
+  }
+
+  return deriveStore([items, settings.units, catalog.customFoods], () =>
+    items.get().map(getItemEvent),
+  );
+}

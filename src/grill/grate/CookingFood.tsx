@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import flareUp from '../../../assets/lottie/flare_up.json';
+import smokePuff from '../../../assets/lottie/smoke_puff.json';
+import { FOOD_ASPECT_RATIO, FoodImage } from '../../catalog/FoodImage';
+import { LottieLayer } from '../../ui/LottieLayer';
+import { fadeIn } from '../../ui/motion';
+import type { Stage } from '../timer/doneness';
+
+/** The opacity of the cooked bitmap. The visible face is seared only once it has been flipped. */
+const BROWNING: Record<Stage, { unflipped: number; flipped: number }> = {
+  raw: { unflipped: 0, flipped: 0.6 },
+  searing: { unflipped: 0.1, flipped: 0.9 },
+  cooking: { unflipped: 0.2, flipped: 1 },
+  ready: { unflipped: 1, flipped: 1 },
+  overdone: { unflipped: 1, flipped: 1 },
+};
+
+const EFFECT_SCALE = 1.8;
+
+const drop = {
+  animationName: {
+    from: { opacity: 0, transform: [{ scale: 1.6 }] },
+    to: { opacity: 1, transform: [{ scale: 1 }] },
+  },
+  animationDuration: 260,
+  animationTimingFunction: 'ease-in',
+} satisfies CSSAnimationProperties;
+
+const flip = {
+  animationName: {
+    from: { transform: [{ translateY: 0 }, { scale: 1 }, { scaleY: -1 }] },
+    '50%': { transform: [{ translateY: -20 }, { scale: 1.25 }, { scaleY: 0.05 }] },
+    to: { transform: [{ translateY: 0 }, { scale: 1 }, { scaleY: 1 }] },
+  },
+  animationDuration: 440,
+  animationTimingFunction: 'linear',
+} satisfies CSSAnimationProperties;
+
+interface Props {
+  artId: string;
+  width: number;
+  stage: Stage;
+  /** Each increase turns the food over a flare-up. */
+  flips: number;
+  /** Drops the food onto the grate when it mounts. */
+  isNew?: boolean;
+}
+
+/** A food's illustration as it cooks. */
+export function CookingFood({ artId, width, stage, flips, isNew = false }: Props) {
+  const [initial] = useState({ flips, isNew });
+  const isMotionAllowed = !useReducedMotion();
+  const hasFlipped = flips > initial.flips;
+  const isDropping = initial.isNew && !hasFlipped;
+  const height = width / FOOD_ASPECT_RATIO;
+  const effectSize = width * EFFECT_SCALE;
+  const effectFrame = {
+    width: effectSize,
+    height: effectSize,
+    left: (width - effectSize) / 2,
+    top: (height - effectSize) / 2,
+  };
+  const opacity = BROWNING[stage][flips > 0 ? 'flipped' : 'unflipped'];
+
+  return (
+    <View style={[styles.food, { width, height }]}>
+      {hasFlipped && <LottieLayer key={`flare-${flips}`} source={flareUp} style={effectFrame} />}
+      <Animated.View
+        key={flips}
+        style={isMotionAllowed && [hasFlipped && flip, isDropping && drop]}
+      >
+        <FoodImage artId={artId} appearance="raw" width={width} />
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            { opacity, transitionProperty: 'opacity', transitionDuration: 900 },
+          ]}
+        >
+          <FoodImage artId={artId} appearance="cooked" width={width} />
+        </Animated.View>
+        {stage === 'overdone' && (
+          <Animated.View style={[StyleSheet.absoluteFill, { ...fadeIn, animationDuration: 900 }]}>
+            <FoodImage artId={artId} appearance="burnt" width={width} />
+          </Animated.View>
+        )}
+      </Animated.View>
+      {isDropping && <LottieLayer source={smokePuff} style={effectFrame} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  food: { pointerEvents: 'none' },
+});

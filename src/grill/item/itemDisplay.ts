@@ -1,0 +1,40 @@
+import { formatCountdown, formatOvertime } from '../../core/duration';
+import type { ColorName } from '../../ui/theme';
+import { EVENT_APPEARANCES } from '../events/eventAppearances';
+import { getOverdoneAtMs, getSideRemainingMs, type ItemTimer } from '../timer/ItemTimer';
+
+/** The keyword and colour of each state that waits for the user. */
+export const DUE_APPEARANCES: Partial<
+  Record<ItemTimer['state'], { keyword: string; color: ColorName }>
+> = {
+  flip_due: EVENT_APPEARANCES.flip,
+  ready: EVENT_APPEARANCES.take_off,
+  overdone: EVENT_APPEARANCES.overdone,
+};
+
+/** The time left on the side, or the time since the item became due. */
+export function formatItemTime(item: ItemTimer, nowMs: number): string {
+  if (item.state === 'overdone') return formatOvertime(nowMs - getOverdoneAtMs(item));
+  const remainingMs = getSideRemainingMs(item, nowMs);
+  const isOvertime = item.state in DUE_APPEARANCES || remainingMs < 0;
+  return isOvertime ? formatOvertime(-remainingMs) : formatCountdown(remainingMs);
+}
+
+/** Says what `formatItemTime` measures. */
+export function describeItemTime({ state, side, flipsRequired }: ItemTimer): string {
+  const sideName = `side ${side} of ${flipsRequired + 1}`;
+  return {
+    placed: 'not started',
+    cooking: `left on ${sideName}`,
+    paused: `paused on ${sideName}`,
+    flip_due: 'time to flip',
+    ready: 'time to take it off',
+    overdone: 'take it off now',
+  }[state];
+}
+
+/** The elapsed share of the current side in `stepCount` steps, so that few ticks change it. */
+export function getSideProgress(item: ItemTimer, nowMs: number, stepCount: number): number {
+  const remainingMs = Math.max(0, getSideRemainingMs(item, nowMs));
+  return Math.round((1 - remainingMs / Math.max(1, item.sideTargetMs)) * stepCount) / stepCount;
+}
