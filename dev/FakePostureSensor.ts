@@ -1,0 +1,39 @@
+import type { ReadableStore } from '../src/core/Store';
+import type { PostureReading, PostureSensor } from '../src/posture/PostureSensor';
+import type { Size } from '../src/ui/useLayoutSize';
+
+export const FAKE_POSTURES = ['flat', 'l_shape', 'tent'] as const;
+export type FakePosture = (typeof FAKE_POSTURES)[number];
+
+function buildReading(posture: FakePosture, { width, height }: Size): PostureReading {
+  const base = {
+    angleDegrees: null,
+    fold: null,
+    gravity: null,
+    isLandscape: width > height,
+    isMultiWindow: false,
+  };
+  if (posture === 'flat') return base;
+  if (posture === 'tent') return { ...base, angleDegrees: 60, gravity: { x: 0, y: 0.9, z: 0.5 } };
+  const bounds = { x: 0, y: height / 2, width, height: 0 };
+  return {
+    ...base,
+    angleDegrees: 90,
+    fold: { state: 'half_opened', orientation: 'horizontal', bounds },
+  };
+}
+
+/** Reports the sensor values of a foldable in `posture`, with a window of `windowSize`. */
+export function createFakePostureSensor(
+  posture: ReadableStore<FakePosture>,
+  windowSize: ReadableStore<Size>,
+): PostureSensor {
+  return {
+    subscribe(listener) {
+      const emitReading = () => listener(buildReading(posture.get(), windowSize.get()));
+      posture.subscribe(emitReading);
+      windowSize.subscribe(emitReading);
+      emitReading();
+    },
+  };
+}

@@ -1,0 +1,6 @@
+/// <reference types="vite/types/importMeta.d.ts" />
+
+declare module '*?url' {
+  const url: string;
+  export default url;
+}

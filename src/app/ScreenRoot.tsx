@@ -1,0 +1,92 @@
+import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { Navigator, RouteName } from '../core/Navigator';
+import { IsFocusedContext, IsVisibleContext, NavigatorContext } from '../core/ScreenContext';
+import { useStoreSelector } from '../core/Store';
+import { AlarmBanner } from '../grill/events/AlarmBanner';
+import { TentPostureListener } from '../posture/TentPostureListener';
+import { DialogHost } from '../ui/DialogHost';
+import { layout } from '../ui/layout';
+import { ToastHost } from '../ui/ToastHost';
+import { useSafeAreaPadding } from '../ui/useSafeAreaPadding';
+import type { Services } from './createServices';
+import { ErrorBoundary } from './ErrorBoundary';
+import { SCREENS } from './screens';
+import { ServicesProvider } from './ServicesProvider';
+import { memo } from 'react';
+import { useCore } from '../core/Core';
+
+interface Route {
+  routeName: RouteName;
+  params: object;
+}
+
+// Memoized, so that a change of focus renders only the components that read it.
+const ScreenContent = memo(function ScreenContent({ routeName, params }: Route) {
+  const { logError } = useCore();
+  // Navigator.openScreen has checked params against routeName.
+  const Component = SCREENS[routeName].Component as ComponentType<object>;
+  return (
+    <ErrorBoundary
+      isClosable={SCREENS[routeName].presentation !== 'tab'}
+      onError={(error) => logError(`Rendering ${routeName} failed`, error)}
+    >
+      <DialogHost>
+        <Component {...params} />
+      </DialogHost>
+    </ErrorBoundary>
+  );
+});
+
+function Overlays({ routeName }: Pick<Route, 'routeName'>) {
+  const safeAreaPadding = useSafeAreaPadding();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlays, safeAreaPadding]}>
+      {!SCREENS[routeName].showsEvents && <AlarmBanner />}
+      <ToastHost />
+      {routeName !== 'distance' && <TentPostureListener />}
+    </View>
+  );
+}
+
+interface Props extends Route {
+  services: Services;
+  navigator: Navigator;
+  /** True while no opaque screen covers this one. */
+  isUncovered: boolean;
+  isFocused: boolean;
+}
+
+/** The root of each screen's React tree. */
+export function ScreenRoot({
+  services,
+  navigator,
+  routeName,
+  params,
+  isUncovered,
+  isFocused,
+}: Props) {
+  const isInForeground = useStoreSelector(
+    services.core.appState,
+    (state) => state !== 'background',
+  );
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <ServicesProvider services={services}>
+        <NavigatorContext value={navigator}>
+          <IsVisibleContext value={isUncovered && isInForeground}>
+            <IsFocusedContext value={isFocused}>
+              <ScreenContent routeName={routeName} params={params} />
+              {isFocused && <Overlays routeName={routeName} />}
+            </IsFocusedContext>
+          </IsVisibleContext>
+        </NavigatorContext>
+      </ServicesProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlays: { gap: 8, marginTop: 6, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,3 @@
+export function PlanEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanStepScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TentPostureListener() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { ScreenStates } from '../ScreenState';
+
+export const postureStates: ScreenStates = {};

@@ -1,0 +1,142 @@
+import { createRandom } from '../../art/foods/toolkit/createRandom';
+import { createFakeAlarmSystem } from '../../dev/alarms/FakeAlarmSystem';
+import { createFakePackStore } from '../../dev/FakePackStore';
+import { createServices } from '../../src/app/createServices';
+import { getDefaultSelection } from '../../src/catalog/FoodSelection';
+import { createStore } from '../../src/core/Store';
+import { createTestDatabase } from './createTestDatabase';
+import { createManualClock } from './ManualClock';
+
+function createAudioMock() {
+  return {
+    playAlarmSound: jest.fn(),
+    vibrateAlarm: jest.fn(),
+    speakText: jest.fn(),
+    stopAlarmOutput: jest.fn(),
+    playSoundEffect: jest.fn(),
+    startAmbientSound: jest.fn(),
+    stopAmbientSound: jest.fn(),
+    triggerSizzleBurst: jest.fn(),
+  };
+}
+
+function createDeviceMock() {
+  return {
+    is24HourClock: jest.fn(() => true),
+    getPreferredUnits: jest.fn(() => 'C'),
+    setKeepAwake: jest.fn(),
+    playHaptic: jest.fn(),
+    announceText: jest.fn(),
+  };
+}
+
+/**
+ * Launches the real services on SQLite and the production alarm adapter of `os`, at the local time
+ * `now`. `platform` overrides parts of the platform. `app.services` changes with each launch.
+ */
+export async function launchTestApp({
+  os = 'android',
+  now = '2027-06-05T17:00',
+  platform = {},
+} = {}) {
+  const initialWallMs = new Date(now).getTime();
+  const time = createManualClock(initialWallMs);
+  const alarmSystem = createFakeAlarmSystem({
+    os,
+    clock: time.createProcessClock(),
+    isAppInForeground: () => !app.clock.isSuspended && app.appState.get() !== 'background',
+  });
+  const describeNotification = ({ title, fireAtWallMs }) => [
+    title,
+    (fireAtWallMs - initialWallMs) / 1000,
+  ];
+
+  const app = {
+    time,
+    alarmSystem,
+    database: await createTestDatabase(),
+    audio: createAudioMock(),
+    device: createDeviceMock(),
+    packStore: createFakePackStore(),
+    logError: jest.fn(),
+    presentedNotifications: [],
+    clock: null,
+    appState: null,
+    services: null as ReturnType<typeof createServices>,
+
+    advanceSeconds: (seconds) => time.advanceMs(seconds * 1000),
+    /** Lets pending promises and due timeouts run. */
+    flushTasks: () => time.advanceMs(0),
+
+    async launchProcess() {
+      app.clock = time.createProcessClock();
+      app.appState = createStore('active');
+      app.services = createServices({
+        clock: app.clock,
+        appState: app.appState,
+        audio: app.audio,
+        device: app.device,
+        packStore: app.packStore,
+        logError: app.logError,
+        openDatabase: app.database.openDatabase,
+        alarmScheduler: alarmSystem.createScheduler(),
+        postureSensor: { subscribe() {} },
+        fontScale: createStore(1),
+        generateRandom: createRandom(1),
+        TimePicker: () => null,
+        ...platform,
+      });
+      await app.flushTasks();
+    },
+
+    async terminateProcess() {
+      await app.flushTasks();
+      app.clock.isSuspended = true;
+      alarmSystem.detachApp();
+    },
+
+    async restartProcess() {
+      await app.terminateProcess();
+      await app.launchProcess();
+    },
+
+    /** In the background, JavaScript timeouts stop but native events still arrive. */
+    async setAppState(state) {
+      await app.flushTasks();
+      app.clock.isSuspended = state === 'background';
+      app.appState.set(state);
+      await app.flushTasks();
+    },
+
+    buildSelection: (foodId, options = {}) => ({
+      ...getDefaultSelection(app.services.catalog.getFood(foodId)),
+      ...options,
+    }),
+
+    /** Returns the new item's id. */
+    async startFood(foodId, options = {}) {
+      const itemId = app.services.grill.items.placeItem(app.buildSelection(foodId, options), {
+        shouldStart: true,
+      });
+      await app.flushTasks();
+      return itemId;
+    },
+
+    getItem: (itemId) => app.services.grill.items.findItem(itemId),
+
+    /** `[title, seconds after now]` of each notification that the platform has yet to deliver. */
+    listScheduledAlarms: () => alarmSystem.pending.get().map(describeNotification),
+    /** `[title, seconds after now]` of each notification that the platform has presented. */
+    listPresentedAlarms: () => app.presentedNotifications.map(describeNotification),
+
+    /** Selects a button of the newest notification. */
+    async selectNotificationAction(type) {
+      alarmSystem.selectAction(alarmSystem.delivered.get().at(-1), type);
+      await app.flushTasks();
+    },
+  };
+
+  alarmSystem.onPresented((notification) => app.presentedNotifications.push(notification));
+  await app.launchProcess();
+  return app;
+}
