@@ -30,17 +30,17 @@ export function drawAsparagus(pickColor: PickColor): FoodLayer[] {
     });
     return {
       outline: STALK,
-      color: pickColor('#74b23a', '#78a02a'),
+      color: pickColor('#74b23a', '#84b430'),
       markup:
         strokePath('M-270 0H-215', pickColor('#e0e4b0', '#cfc878'), 70, { blur: 22 }) +
-        strokePath('M205 0H280', pickColor('#4d6a3c', '#46581e'), 60, { blur: 12 }) +
-        fillPath(tipScales, pickColor('#6c9a42', '#648428')) +
+        strokePath('M205 0H280', pickColor('#4d6a3c', '#5a7a28'), 60, { blur: 12 }) +
+        fillPath(tipScales, pickColor('#6c9a42', '#7aa234')) +
         strokePath(tipScales, pickColor('#5c3c5e', '#3a2c16'), 2.2, { opacity: 0.8 }) +
         fillPath(bracts, pickColor('#6c5a5c', '#4c4a1c'), { opacity: 0.85 }),
       relief: raiseArea(bracts, 1, 0.12) + carveGroove(tipScales, 3, 0.2),
-      material: { ...SMOOTH_SKIN, bevel: 18, warp: 2.4, bumpHeight: 0.4, gloss: 0.55 },
-      sear: { ...BAR_SEAR, angles: [10], intensity: 0.75 },
-      transform,
+      material: { ...SMOOTH_SKIN, bevel: 22, warp: 2.4, bumpHeight: 0.4, gloss: 0.55 },
+      sear: { ...BAR_SEAR, angles: [10], width: 14, intensity: 0.75 },
+      transform: `${transform} scale(1 1.22)`,
     };
   });
 }

@@ -46,9 +46,9 @@ export function drawBellPepper(pickColor: PickColor): FoodLayer[] {
     drawStem(openHalfTransform),
     {
       outline: OUTLINE,
-      color: pickColor('#e2231a', '#e03616'),
+      color: pickColor('#d3241a', '#d83416'),
       relief: carveGroove(CREASES, 22, 0.75),
-      material: { ...SMOOTH_SKIN, bevel: 70, bumpHeight: 0.4, gloss: 1 },
+      material: { ...SMOOTH_SKIN, bevel: 110, bumpHeight: 0.5, gloss: 1 },
       sear: BAR_SEAR,
       transform: domedHalfTransform,
     },

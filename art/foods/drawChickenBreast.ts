@@ -12,7 +12,7 @@ export function drawChickenBreast(pickColor: PickColor): FoodLayer[] {
   return [
     {
       outline: OUTLINE,
-      color: pickColor('#f3b4a2', '#f2c078'),
+      color: pickColor('#eeab96', '#f0b96c'),
       markup:
         strokePath(crease, pickColor('#de8580', '#d08c3e'), 26, { opacity: 0.6, blur: 10 }) +
         fillPath(fibres, pickColor('#fde3d6', '#fbdfa6'), { opacity: 0.45 }) +
@@ -21,8 +21,16 @@ export function drawChickenBreast(pickColor: PickColor): FoodLayer[] {
         }) +
         BLACK_PEPPER +
         CHOPPED_HERBS,
-      relief: carveGroove(crease, 12, 0.4) + fillPath(fibres, 'black', { opacity: 0.05 }),
-      material: { ...POULTRY, bevel: 90, grainAngle: 40, grainStretch: 3, browning: 0.75 },
+      relief: carveGroove(crease, 16, 0.32) + fillPath(fibres, 'black', { opacity: 0.05 }),
+      material: {
+        ...POULTRY,
+        bevel: 90,
+        grainAngle: 40,
+        grainStretch: 2.4,
+        bumpHeight: 2.1,
+        gloss: 0.9,
+        browning: 0.75,
+      },
       sear: BAR_SEAR,
     },
   ];

@@ -1,36 +1,38 @@
-import { createTube } from './toolkit/createTube';
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
-import { FINE_SEAR, POULTRY } from './toolkit/materials';
+import { BAR_SEAR, BONE, POULTRY } from './toolkit/materials';
 import { carveGroove, raiseArea, strokePath } from './toolkit/paint';
+import { traceEllipse } from './toolkit/paths';
 import { BLACK_PEPPER, CHILLI_FLAKES, traceFlecks } from './toolkit/textures';
 
-const DRUMETTE = createTube('-96,62 -72,-4 -36,-72', [50, 52, 38, 29]);
-const FLAT = createTube('-32,-76 34,-44 98,-6', [29, 42, 40, 24]);
-const TIP = createTube('102,-6 92,46 52,104', [22, 23, 16, 5]);
-const TRANSFORMS = [
-  'translate(166 140) rotate(-8) scale(1.08)',
-  'translate(440 290) rotate(8) scale(1.08)',
-];
+/** From left to right: drumette, elbow at the bottom, flat, wrist with its spur, pointed tip. */
+const OUTLINE =
+  'M-204-46C-200-92-152-112-112-94C-80-80-62-46-30-44C0-44 30-78 66-92C82-98 96-98 108-92L134-102Q140-98 130-80' +
+  'C170-62 206-16 220 34C222 48 210 48 202 40C172 12 136 6 108-22' +
+  'C100 26 56 76 6 100C-14 118-50 116-66 94C-92 58-140 44-176 16C-196 0-206-22-204-46Z';
+const CREASES = 'M-44-40Q-24 10-28 62M108-24Q92-50 100-84';
+const KNUCKLE =
+  traceEllipse([-206, -82], 18) + traceEllipse([-190, -102], 18) + traceEllipse([-182, -78], 22);
+const TRANSFORMS = ['translate(268 124) rotate(-4)', 'translate(318 330) rotate(-4)'];
 
 export function drawChickenWings(pickColor: PickColor): FoodLayer[] {
-  const joints = DRUMETTE.traceAcross(0.86) + FLAT.traceAcross(0.9);
-  return TRANSFORMS.map((transform) => ({
-    outline: DRUMETTE.outline + FLAT.outline + TIP.outline + 'M-60-40L20-40L20-8Q-22-24-40 30Z',
-    color: pickColor('#f4c4aa', '#e5772a'),
-    markup:
-      strokePath(
-        DRUMETTE.traceAlong(0, 0, 0.5) + TIP.traceAlong(0, 0.4),
-        pickColor('#e59a90', '#c8501c'),
-        44,
-        { opacity: 0.8, blur: 12 },
-      ) +
-      BLACK_PEPPER +
-      CHILLI_FLAKES,
-    relief:
-      carveGroove(joints + FLAT.traceAlong(0, 0.3, 0.75), 8, 0.22) +
-      raiseArea(traceFlecks(3400, 3.4), 1.2, 0.1),
-    material: { ...POULTRY, bevel: 46, grainStretch: 1, gloss: 0.9 },
-    sear: FINE_SEAR,
-    transform,
-  }));
+  return TRANSFORMS.flatMap((transform) => [
+    { outline: KNUCKLE, color: pickColor('#f8e9dc', '#f3dfb4'), material: BONE, transform },
+    {
+      outline: OUTLINE,
+      color: pickColor('#f0ba9c', '#ec8c34'),
+      markup:
+        strokePath(
+          'M-146-36L-90 20M10 40L60-30M150-30L206 30',
+          pickColor('#e2928a', '#d65c1e'),
+          44,
+          { opacity: 0.8, blur: 14 },
+        ) +
+        BLACK_PEPPER +
+        CHILLI_FLAKES,
+      relief: carveGroove(CREASES, 13, 0.45) + raiseArea(traceFlecks(3400, 3.4), 1.2, 0.1),
+      material: { ...POULTRY, bevel: 58, grainStretch: 1, gloss: 0.9, browning: 0.8 },
+      sear: { ...BAR_SEAR, angles: [15], spacing: 66, width: 16, intensity: 0.8 },
+      transform,
+    },
+  ]);
 }

@@ -4,8 +4,8 @@ import { drawHusk } from './toolkit/drawHusk';
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
 
 export function drawCorn(pickColor: PickColor): FoodLayer[] {
-  const transform = 'translate(340 205) rotate(-27)';
-  const darkColor = pickColor('#6ba23a', '#939a3e');
+  const transform = 'translate(340 205) rotate(-30) scale(1 1.08)';
+  const darkColor = pickColor('#6ba23a', '#8aa63e');
   const lightColor = pickColor('#a2c65c', '#c4bc62');
   return [
     drawHusk(createTube('-200,0 -300,2', [26, 21]), pickColor('#cfdc8e', '#d6c27c'), transform),

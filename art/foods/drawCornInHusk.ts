@@ -8,7 +8,7 @@ import { repeatSvg } from './toolkit/paths';
 
 export function drawCornInHusk(pickColor: PickColor): FoodLayer[] {
   const getRandom = createRandom(5);
-  const transform = 'translate(295 228) rotate(-28)';
+  const transform = 'translate(295 228) rotate(-30) scale(1 1.2)';
   const silk = repeatSvg(34, () => {
     const spread = getRandom(-1, 1);
     const spine = `210,${spread * 12} 256,${spread * 18} 288,${spread * 34 + 8} ${getRandom(296, 336)},${spread * 56 + 30}`;
@@ -16,12 +16,12 @@ export function drawCornInHusk(pickColor: PickColor): FoodLayer[] {
   });
   const leaves = [
     drawHusk(
-      createTube('-226,-8 -130,-46 50,-66 170,-48 246,-12', [26, 50, 36, 26, 5]),
+      createTube('-226,-8 -130,-52 50,-76 170,-58 246,-12', [26, 46, 28, 22, 5]),
       pickColor('#78ad40', '#a9ac50'),
       transform,
     ),
     drawHusk(
-      createTube('-226,8 -120,44 50,58 170,42 250,6', [28, 54, 46, 32, 5]),
+      createTube('-226,8 -120,44 50,64 170,50 250,6', [28, 54, 40, 27, 5]),
       pickColor('#5f9a34', '#909c42'),
       transform,
     ),

@@ -35,7 +35,7 @@ export function drawEggplant(pickColor: PickColor): FoodLayer[] {
         ) +
         fillPath(seeds, pickColor('#a67c40', '#7a4a1c')) +
         strokePath(OUTLINE, pickColor('#dfe2a0', '#c8a850'), 28, { blur: 5 }) +
-        strokePath(OUTLINE, pickColor('#4e1c62', '#54205c'), 18, { blur: 0.8 }),
+        strokePath(OUTLINE, pickColor('#5c2670', '#64286e'), 20, { blur: 0.8 }),
       material: { ...SLICE, thickness: 24 },
       sear: { ...BAR_SEAR, spacing: 64, width: 17, intensity: 0.85 },
       transform,

@@ -1,41 +1,32 @@
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
-import { BAR_SEAR, LEAF, SLICE } from './toolkit/materials';
-import { carveGroove, fillPath, strokePath } from './toolkit/paint';
-import { movePoint, traceLeaf, traceLine } from './toolkit/paths';
-import { traceFlecks } from './toolkit/textures';
+import { drawHerbLeaves } from './toolkit/garnishes';
+import { BAR_SEAR, SLICE } from './toolkit/materials';
+import { carveGroove, fillPath } from './toolkit/paint';
+import { traceBlock } from './toolkit/paths';
+import { CHILLI_FLAKES, traceFlecks } from './toolkit/textures';
 
-const SLICE_OUTLINE =
-  'M-74-112C-70-160 66-164 74-112C80-40 78 60 74 128Q72 146 52 146H-54Q-74 146-75 126C-78 50-80-40-74-112Z';
+const OUTLINE =
+  'M-80-116C-76-152 72-156 80-116C86-40 84 60 80 120Q78 138 58 138H-60Q-80 138-81 118C-84 50-86-40-80-116Z';
+const FOLD = 'M2 138C-6 90 8 50-2 0';
 const TRANSFORMS = [
-  'translate(134 226) rotate(-13)',
-  'translate(298 200) rotate(-1)',
-  'translate(460 232) rotate(12)',
+  'translate(462 186) rotate(16)',
+  'translate(300 216) rotate(12)',
+  'translate(136 246) rotate(7)',
 ];
 
 export function drawHalloumi(pickColor: PickColor): FoodLayer[] {
-  const fold = 'M2 146C-6 90 8 30-2-40';
-  const mintAngles = [-150, -70, 10];
-  const midribs = mintAngles
-    .map((angle) => traceLine([[0, 0], movePoint([0, 0], angle, 70)]))
-    .join('');
-  return [
-    ...TRANSFORMS.map((transform) => ({
-      outline: SLICE_OUTLINE,
-      color: pickColor('#fbf6e6', '#fdeec2'),
-      relief:
-        carveGroove(fold, 6, 0.35) +
-        fillPath(traceFlecks(400, 5), 'black', { opacity: 0.12, blur: 1.4 }),
-      material: { ...SLICE, bevel: 11, thickness: 24, warp: 4, gloss: 0.5 },
-      sear: { ...BAR_SEAR, angles: [62], spacing: 66, width: 21, intensity: 0.68 },
-      transform,
-    })),
-    {
-      outline: mintAngles.map((angle) => traceLeaf([0, 0], angle, 82, 42)).join(''),
-      color: pickColor('#4ea23c', '#4c9232'),
-      markup: strokePath(midribs, '#a4d47c', 2),
-      relief: carveGroove(midribs, 5, 0.2),
-      material: { ...LEAF, bevel: 12, bumpHeight: 1.4, bumpSize: 8, warp: 3 },
-      transform: 'translate(372 350)',
-    },
-  ];
+  const slices = TRANSFORMS.map((transform) => ({
+    outline: OUTLINE,
+    color: pickColor('#f7f0dc', '#fff4d4'),
+    markup:
+      fillPath(traceBlock(116, 226, 40), pickColor('#f2e8cc', '#fad682'), { blur: 12 }) +
+      CHILLI_FLAKES,
+    relief:
+      carveGroove(FOLD, 6, 0.35) +
+      fillPath(traceFlecks(400, 5), 'black', { opacity: 0.12, blur: 1.4 }),
+    material: { ...SLICE, bevel: 12, thickness: 26, warp: 4, gloss: 0.55, browning: 0.3 },
+    sear: { ...BAR_SEAR, angles: [66], spacing: 70, width: 22, intensity: 0.72 },
+    transform,
+  }));
+  return [...slices, drawHerbLeaves('#4ea23c', 42, 'translate(452 378) scale(1.15)')];
 }

@@ -11,21 +11,19 @@ const CHOP = {
   seams: 'M-44-54C-14-20-22 30-46 80',
   marbling: 0.45,
 };
-const RIB = createTube('20,-20 120,-28 232,-58', [17, 13, 13, 16]);
+const RIB = createTube('20,-20 106,-28 196,-56', [17, 13, 13, 16]);
 
 export function drawLambChop(pickColor: PickColor): FoodLayer[] {
-  return ['translate(226 168) rotate(-16)', 'translate(362 326) rotate(-16)'].flatMap(
-    (transform) => [
-      {
-        outline: RIB.outline,
-        color: pickColor('#f7e6da', '#f0dab0'),
-        markup: strokePath(RIB.traceAlong(0, 0, 0.3), pickColor('#dc8c84', '#a86430'), 36, {
-          blur: 12,
-        }),
-        material: BONE,
-        transform,
-      },
-      { ...drawRedMeat(pickColor, CHOP), sear: { ...BAR_SEAR, spacing: 62, width: 17 }, transform },
-    ],
-  );
+  return ['translate(236 140) rotate(-4)', 'translate(390 286) rotate(-4)'].flatMap((transform) => [
+    {
+      outline: RIB.outline,
+      color: pickColor('#f7e6da', '#f0dab0'),
+      markup: strokePath(RIB.traceAlong(0, 0, 0.3), pickColor('#dc8c84', '#a86430'), 36, {
+        blur: 12,
+      }),
+      material: BONE,
+      transform,
+    },
+    { ...drawRedMeat(pickColor, CHOP), sear: { ...BAR_SEAR, spacing: 62, width: 17 }, transform },
+  ]);
 }

@@ -3,48 +3,60 @@ import { drawTailFan } from './toolkit/drawTailFan';
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
 import { BAR_SEAR, POULTRY, SMOOTH_SKIN } from './toolkit/materials';
 import { carveGroove, fillPath, strokePath } from './toolkit/paint';
-import { createList, repeatSvg } from './toolkit/paths';
+import { createList, repeatSvg, traceLine } from './toolkit/paths';
 import { CHILLI_FLAKES, CHOPPED_HERBS, traceFlecks } from './toolkit/textures';
 
 const PLATE =
-  'M-44-92C-30-112-4-128 30-134C26-116 36-102 40-84Q56 0 40 84C36 102 26 116 30 134C-4 128-30 112-44 92Q-56 0-44-92Z';
-const FLESH = createTube('-196,0 -70,0 84,0', [62, 76, 62, 30]);
+  'M-46-84C-40-110-6-126 30-122C40-112 42-98 44-80Q58 0 44 80C42 98 40 112 30 122C-6 126-40 110-46 84Q-58 0-46-84Z';
+const SPINE = createTube('110,286 250,258 400,184', [1, 1]);
+const FLESH = createTube('104,286 230,264 356,210', [66, 84, 72, 38]);
 
 export function drawLobsterTail(pickColor: PickColor): FoodLayer[] {
-  const transform = 'translate(290 225) rotate(-16)';
-  const shellColor = pickColor('#5e4630', '#dc3416');
-  const rimColor = pickColor('#c4843c', '#fb8a3c');
+  const shellColor = pickColor('#9c5630', '#e8421c');
+  const rimColor = pickColor('#dca050', '#fd9c50');
+  const getTransform = (position: number) =>
+    `translate(${SPINE.getPoint(position).join(' ')}) rotate(${SPINE.getAngle(position)})`;
   const plates = createList(6, (index) => ({
     outline: PLATE,
     color: shellColor,
     markup:
-      strokePath('M-30-100V100', pickColor('#26343c', '#a81c0e'), 44, { blur: 12 }) +
-      strokePath(PLATE, rimColor, 9, { blur: 3 }) +
-      fillPath(traceFlecks(1400, 3.4), rimColor, { opacity: 0.7 }),
-    material: { ...SMOOTH_SKIN, bevel: 26, browning: 0.25 },
-    transform: `${transform} translate(${112 - index * 62} 0) scale(.9 ${0.6 + Math.sqrt(index) * 0.21})`,
+      strokePath('M-26-110V110', pickColor('#4a3430', '#a81c0e'), 44, { blur: 12 }) +
+      strokePath(PLATE, rimColor, 10, { blur: 3 }) +
+      fillPath(traceFlecks(2600, 3.6), rimColor, { opacity: 0.7 }),
+    material: { ...SMOOTH_SKIN, bevel: 34, browning: 0.35 },
+    transform: `${getTransform(1 - index / 5)} scale(.95 ${0.62 + Math.sqrt(index) * 0.21})`,
   }));
   const creases =
-    FLESH.traceAlong(0, -0.2, 1) + repeatSvg(6, (index) => FLESH.traceAcross(index * 0.17, 0.7));
+    FLESH.traceAlong(0, -0.2, 1) +
+    repeatSvg(7, (index) => {
+      const side = index % 2 ? 1 : -1;
+      return traceLine([
+        FLESH.getPoint(index * 0.13, side),
+        FLESH.getPoint(index * 0.13 + 0.08, side * 0.55),
+      ]);
+    });
   return [
     drawTailFan({
       bladeCount: 5,
       color: shellColor,
       tipColor: rimColor,
-      transform: `${transform} translate(124 0) scale(1.55)`,
+      transform: `${getTransform(1.03)} scale(1.45)`,
     }),
     ...plates,
     {
       outline: FLESH.outline,
-      color: pickColor('#ebdfda', '#fff5e2'),
+      color: pickColor('#efd9cc', '#fff8e6'),
       markup:
-        strokePath(creases, pickColor('#c79c9c', '#f8854a'), 13, { opacity: 0.7, blur: 5 }) +
+        strokePath(FLESH.traceAlong(0), pickColor('#e8d0c8', '#ffd870'), 50, {
+          opacity: 0.7,
+          blur: 14,
+        }) +
+        strokePath(creases, pickColor('#e0907c', '#f8854a'), 10, { opacity: 0.6, blur: 5 }) +
         CHOPPED_HERBS +
         CHILLI_FLAKES,
-      relief: carveGroove(creases, 10, 0.4),
-      material: { ...POULTRY, bevel: 46, warp: 9, browning: 0.2 },
-      sear: { ...BAR_SEAR, width: 14, intensity: 0.4 },
-      transform,
+      relief: carveGroove(creases, 12, 0.4),
+      material: { ...POULTRY, bevel: 70, warp: 9, browning: 0.16 },
+      sear: { ...BAR_SEAR, width: 13, intensity: 0.4 },
     },
   ];
 }

@@ -10,19 +10,25 @@ const TRANSFORMS = [
 ];
 
 export function drawOnion(pickColor: PickColor): FoodLayer[] {
-  const rings = [150, 124, 99, 75, 51, 27]
-    .map((radius) => traceEllipse([(150 - radius) * 0.06, 0], radius))
+  const rings = [150, 130, 107, 88, 64, 45, 22]
+    .map((radius) =>
+      traceEllipse(
+        [(150 - radius) * 0.13, 2 * Math.sin(radius)],
+        radius,
+        radius * (0.85 + radius / 1000),
+      ),
+    )
     .join('');
   const skinColor = pickColor('#8c2468', '#7e2c4c');
   return TRANSFORMS.map((transform) => ({
     outline: traceEllipse([0, 0], 150),
     color: pickColor('#f9f0f4', '#f5dcb8'),
     markup:
-      strokePath(rings, pickColor('#c874b0', '#c47c80'), 12, { opacity: 0.7, blur: 3.5 }) +
-      strokePath(rings, skinColor, 4.5, { blur: 0.8 }) +
+      strokePath(rings, pickColor('#c874b0', '#c47c80'), 10, { opacity: 0.6, blur: 3.5 }) +
+      strokePath(rings, skinColor, 3, { opacity: 0.8, blur: 0.8 }) +
       strokePath(traceEllipse([0, 0], 150), skinColor, 16, { blur: 1 }),
     relief: carveGroove(rings, 5, 0.22),
-    material: { ...SLICE, thickness: 22, warp: 3, bumpHeight: 0.7, browning: 0.35 },
+    material: { ...SLICE, thickness: 22, warp: 4.5, bumpHeight: 0.7, browning: 0.35 },
     sear: { ...BAR_SEAR, width: 16, intensity: 0.8 },
     transform,
   }));

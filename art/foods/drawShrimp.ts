@@ -7,24 +7,24 @@ import { carveGroove, strokePath } from './toolkit/paint';
 import { createList, repeatSvg } from './toolkit/paths';
 import { BLACK_PEPPER } from './toolkit/textures';
 
-const BODY = createTube('34,-78 -18,-82 -56,-36 -54,28 -18,68 22,72', [31, 39, 37, 31, 22, 13]);
+const BODY = createTube('34,-78 -18,-82 -56,-36 -54,28 -18,68 22,72', [30, 42, 42, 35, 25, 14]);
 
 export function drawShrimp(pickColor: PickColor): FoodLayer[] {
-  const skewerTransform = 'translate(300 225) rotate(-22)';
+  const skewerTransform = 'translate(300 225) rotate(-24)';
   const segments = repeatSvg(6, (index) => BODY.traceAcross(0.12 + index * 0.15));
-  const shellColor = pickColor('#788c9c', '#f4581e');
+  const shellColor = pickColor('#84909a', '#f4581e');
   const shrimp = createList(3, (index) => {
-    const transform = `${skewerTransform} translate(${index * 166 - 152} 4) scale(1.06 1.16)`;
+    const transform = `${skewerTransform} translate(${index * 176 - 160} 4) scale(1.14 1.36)`;
     return [
       drawTailFan({
         bladeCount: 3,
         color: shellColor,
-        tipColor: pickColor('#4c5c70', '#d42c12'),
-        transform: `${transform} translate(16 74) rotate(-28) scale(.62)`,
+        tipColor: pickColor('#a8685c', '#d42c12'),
+        transform: `${transform} translate(16 74) rotate(6) scale(.62)`,
       }),
       {
         outline: BODY.outline,
-        color: pickColor('#dcdcd8', '#ffe6cc'),
+        color: pickColor('#e4d2c6', '#ffe6cc'),
         markup:
           strokePath(BODY.traceAlong(0.75), shellColor, 34, { opacity: 0.9, blur: 9 }) +
           strokePath(segments, shellColor, 10, { opacity: 0.85, blur: 3 }) +

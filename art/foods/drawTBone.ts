@@ -11,21 +11,21 @@ const T_BONE = {
   marbling: 0.7,
 };
 const BONE_OUTLINE =
-  'M66 100Q84 78 106 96C116 150 116 198 170 210C270 224 400 232 508 248Q522 260 504 268C400 260 270 252 172 256C122 262 124 304 120 346Q100 366 80 340C62 300 80 262 78 220C76 176 54 138 66 100Z';
+  'M62 102Q76 76 96 92C100 150 110 198 164 212C270 224 400 222 524 254Q532 266 516 269C400 246 270 244 170 248C116 256 108 304 114 352Q94 368 76 340C54 300 76 262 74 220C72 176 48 138 62 102Z';
 
 export function drawTBone(pickColor: PickColor): FoodLayer[] {
   return [
-    drawRedMeat(pickColor, T_BONE),
+    drawRedMeat(pickColor, { ...T_BONE, seams: T_BONE.seams + BONE_OUTLINE }),
     {
       outline: BONE_OUTLINE,
-      color: pickColor('#f7ead8', '#f6e4be'),
-      markup: strokePath(
-        'M86 110Q116 230 98 336M106 232L400 246',
-        pickColor('#dba08e', '#c08e54'),
-        11,
-        { opacity: 0.7, blur: 4 },
-      ),
-      material: { ...BONE, bevel: 10, bumpSize: 7, browning: 0.3 },
+      color: pickColor('#f7ead8', '#f2e4cc'),
+      markup:
+        strokePath(BONE_OUTLINE, pickColor('#cf6c68', '#8a4a24'), 9, { blur: 3 }) +
+        strokePath('M86 110Q116 230 98 336M106 232L400 246', pickColor('#dba08e', '#c08e54'), 11, {
+          opacity: 0.7,
+          blur: 4,
+        }),
+      material: { ...BONE, bevel: 4, warp: 6, bumpSize: 7, browning: 0.22 },
     },
   ];
 }

@@ -2,38 +2,56 @@ import { createRandom } from './toolkit/createRandom';
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
 import { BAR_SEAR, FISH } from './toolkit/materials';
 import { carveGroove, fillPath, raiseArea, strokePath } from './toolkit/paint';
-import { repeatSvg, traceEllipse, traceLeaf } from './toolkit/paths';
+import { repeatSvg, traceBlock, traceEllipse, traceLeaf } from './toolkit/paths';
 
 const OUTLINE =
-  'M62 300C90 210 170 96 250 62C290 46 326 58 360 84C440 144 510 220 544 290C560 326 536 346 496 350C370 364 220 364 104 352C66 348 52 332 62 300Z';
+  'M40 262C50 180 120 76 206 50C250 38 290 52 326 76C390 118 450 160 478 206C494 238 470 262 430 274C330 306 200 336 96 326C54 322 36 298 40 262Z';
+const SLICE_OUTLINE = traceBlock(150, 104, 26);
 
 export function drawTuna(pickColor: PickColor): FoodLayer[] {
   const getRandom = createRandom(6);
   const muscleBands = repeatSvg(11, (index) =>
-    traceEllipse([270, 372], 40 + index * 31, 36 + index * 31),
+    traceEllipse([190, 340], 40 + index * 31, 36 + index * 31),
   );
   const traceSesame = (count: number) =>
     repeatSvg(count, () =>
-      traceLeaf([getRandom(50, 550), getRandom(50, 330)], getRandom(0, 360), 14, 7),
+      traceLeaf([getRandom(40, 480), getRandom(40, 300)], getRandom(0, 360), 13, 7),
     );
-  const whiteSesame = traceSesame(110);
-  const blackSesame = traceSesame(60);
+  const whiteSesame = traceSesame(90);
+  const blackSesame = traceSesame(50);
+  const slices = ['translate(488 282) rotate(-38)', 'translate(380 326) rotate(-24)'].map(
+    (transform) => ({
+      outline: SLICE_OUTLINE,
+      color: pickColor('#cc3444', '#c03440'),
+      markup:
+        strokePath(
+          repeatSvg(6, (index) => traceEllipse([-60, 80], 50 + index * 26)),
+          '#f08c92',
+          3,
+          { opacity: 0.5, blur: 1 },
+        ) +
+        strokePath(SLICE_OUTLINE, pickColor('#bc2c3c', '#e2c4a4'), 26, { blur: 3 }) +
+        strokePath(SLICE_OUTLINE, pickColor('#b02636', '#a87648'), 8, { blur: 1.5 }),
+      material: { ...FISH, bevel: 9, thickness: 18, warp: 6, browning: 0.05 },
+      transform,
+    }),
+  );
   return [
     {
       outline: OUTLINE,
-      color: pickColor('#b32440', '#bd9474'),
+      color: pickColor('#bc2c3c', '#c89c74'),
       markup:
-        fillPath(traceEllipse([520, 330], 90, 80), pickColor('#781428', '#866048'), { blur: 24 }) +
-        strokePath(muscleBands, pickColor('#e4788a', '#dcc0a0'), 3.5, { opacity: 0.6, blur: 1.2 }) +
-        strokePath('M90 354C220 368 370 368 510 352', pickColor('#b32440', '#ee5c70'), 20, {
-          blur: 2,
+        fillPath(traceEllipse([460, 210], 80, 70), pickColor('#801824', '#9a7050'), { blur: 24 }) +
+        strokePath(muscleBands, pickColor('#e8848a', '#ead0ac'), 3.5, {
+          opacity: 0.55,
+          blur: 1.2,
         }) +
         fillPath(whiteSesame, '#fcefd0') +
         fillPath(blackSesame, '#1d1412'),
-      relief: carveGroove(muscleBands, 5, 0.1) + raiseArea(whiteSesame + blackSesame, 1.2, 0.14),
-      material: { ...FISH, thickness: 44, browning: 0.4 },
-      sear: { ...BAR_SEAR, spacing: 82, intensity: 0.9 },
-      transform: 'rotate(-7 300 225)',
+      relief: carveGroove(muscleBands, 5, 0.08) + raiseArea(whiteSesame + blackSesame, 1.2, 0.1),
+      material: { ...FISH, thickness: 42, warp: 4.5, browning: 0.45 },
+      sear: { ...BAR_SEAR, spacing: 78, intensity: 0.95 },
     },
+    ...slices,
   ];
 }

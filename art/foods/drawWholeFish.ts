@@ -1,4 +1,5 @@
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
+import { drawLemonSlice } from './toolkit/garnishes';
 import { BAR_SEAR, LEAF, SMOOTH_SKIN } from './toolkit/materials';
 import { carveGroove, fillPath, raiseArea, strokePath } from './toolkit/paint';
 import { movePoint, repeatSvg, traceEllipse, traceLeaf, traceLine } from './toolkit/paths';
@@ -13,7 +14,7 @@ const PECTORAL_FIN = 'M-140 22C-110 12-74 16-44 32C-66 58-106 62-140 40Z';
 const GILL = 'M-176-74C-132-36-128 36-180 80';
 
 export function drawWholeFish(pickColor: PickColor): FoodLayer[] {
-  const transform = 'translate(300 225) rotate(-16)';
+  const transform = 'translate(300 225) rotate(-22) scale(1 1.12)';
   const scales = repeatSvg(24 * 13, (index) => {
     const column = Math.floor(index / 13);
     return `M${column * 15 - 140} ${(index % 13) * 18 - 117 + (column % 2) * 9}q14 9 0 18`;
@@ -26,19 +27,21 @@ export function drawWholeFish(pickColor: PickColor): FoodLayer[] {
     repeatSvg(19, (index) => `M${index * 15 - 110} -160l-52 160l70 160`);
   const drawFin = (outline: string, finRays: string) => ({
     outline,
-    color: pickColor('#8497a3', '#b47c3c'),
+    color: pickColor('#8497a3', '#d09c54'),
     markup: strokePath(finRays, pickColor('#41525f', '#5c3214'), 2.4, { opacity: 0.7 }),
     relief: carveGroove(finRays, 3, 0.14),
     material: { ...LEAF, browning: 0.6 },
     transform,
   });
   return [
+    drawLemonSlice(pickColor, 'translate(530 300) scale(.9)'),
+    drawLemonSlice(pickColor, 'translate(474 346) scale(.9)'),
     drawFin(FINS, rays),
     {
       outline: BODY,
-      color: pickColor('#c3ced4', '#e0b870'),
+      color: pickColor('#c3ced4', '#f2cc80'),
       markup:
-        strokePath('M-280-20C-160-130 30-130 220-24', pickColor('#3f5a6e', '#73603e'), 84, {
+        strokePath('M-280-20C-160-130 30-130 220-24', pickColor('#3f5a6e', '#8a8a7c'), 84, {
           blur: 20,
         }) +
         strokePath('M-250 50C-140 110 30 104 190 36', pickColor('#f8f6f0', '#f8e6bc'), 60, {
@@ -56,8 +59,8 @@ export function drawWholeFish(pickColor: PickColor): FoodLayer[] {
         carveGroove(scales, 2, 0.06) +
         fillPath(slashes, 'black', { opacity: 0.2, blur: 2 }) +
         raiseArea(traceEllipse([-218, -16], 12), 4, 0.25),
-      material: { ...SMOOTH_SKIN, bevel: 80, browning: 0.55 },
-      sear: { ...BAR_SEAR, angles: [2], spacing: 66, width: 13, intensity: 0.5 },
+      material: { ...SMOOTH_SKIN, bevel: 80, browning: 0.5 },
+      sear: { ...BAR_SEAR, angles: [138], spacing: 64, width: 15, intensity: 0.65 },
       transform,
     },
     drawFin(

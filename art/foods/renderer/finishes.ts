@@ -15,11 +15,15 @@ export interface Finish {
   emission?: Float32Array;
 }
 
-/** Absorbance of crust per RGB channel: a deeper crust goes from gold through brown to black. */
-const CRUST_ABSORBANCE = [0.58, 1.02, 1.6];
-const CHAR_COLOR = [0.095, 0.055, 0.04];
-const ASH_COLOR = [0.56, 0.54, 0.52];
-const CRACK_CELL_SIZE = 46;
+/** Crust absorbs blue first and red last, so it deepens from gold through brown to black. */
+const CRUST_CHANNELS = [
+  { linear: 0.33, quadratic: 0.115, minimum: 0.11 },
+  { linear: 0.84, quadratic: 0.09, minimum: 0.06 },
+  { linear: 1.75, quadratic: 0, minimum: 0.035 },
+];
+const ASH_COLOR = [0.64, 0.62, 0.6];
+const CRACK_CELL_SIZE = 54;
+const RIM_RADIUS_PIXELS = 8;
 
 /** Skips the pixels outside the silhouette, where noise would be computed for nothing. */
 function createCoveredField(
@@ -35,7 +39,7 @@ function computeSearDepth(surface: Surface, { angles, spacing, width, intensity 
   const normals = angles.map((angle) => movePoint([0, 0], angle, 1 / spacing));
   return createCoveredField(surface, (index, x, y) => {
     const prominence = surface.prominence[index]!;
-    const pressure = 1 + 0.5 * sampleNoise(x / 60 + 9, y / 60);
+    const pressure = 0.96 + 0.6 * sampleFractalNoise(x / 64 + 9, y / 64);
     const raggedness = 3.2 * sampleFractalNoise(x / 8, y / 8) - 1.6 * prominence;
     // The height offset bends the bars around rounded food.
     const projectedY = y + 0.7 * surface.baseHeight[index]!;
@@ -45,8 +49,8 @@ function computeSearDepth(surface: Surface, { angles, spacing, width, intensity 
       const phase = x * normal[0] + projectedY * normal[1];
       const distance = Math.abs(phase - Math.round(phase)) * spacing + raggedness;
       const core = smoothStep(halfWidth + 4, halfWidth - 7, distance) * (1 - 0.1 * raggedness);
-      const halo = smoothStep(halfWidth * 2.7, halfWidth * 0.5, distance);
-      depth = Math.max(depth, 2.5 * core + 0.7 * halo);
+      const halo = smoothStep(halfWidth * 3, halfWidth * 0.5, distance);
+      depth = Math.max(depth, 2.45 * core + 0.8 * halo);
     }
     const contact =
       smoothStep(-2, 9, surface.edgeDistance[index]!) * smoothStep(-3.5, -0.3, prominence);
@@ -84,55 +88,60 @@ export function createCookedFinish(surface: Surface, layer: FoodLayer, pixels: B
     const patches =
       sampleFractalNoise(x / 55 + 21, y / 55) + 0.45 * sampleFractalNoise(x / 9, y / 9);
     const edge = smoothStep(24, 0, Math.abs(surface.edgeDistance[index]! - 3));
-    const exposure = 0.75 * patches + 0.5 * edge + 0.26 * surface.prominence[index]!;
+    const exposure = 0.75 * patches + 0.42 * edge + 0.26 * surface.prominence[index]!;
     return 1.5 * browning * smoothStep(-0.45, 1.3, exposure) + searDepth[index]!;
   });
-  const channels = createRawFinish(surface, layer, pixels).channels.map((field, channel) =>
-    field.map((value, index) =>
-      mixValues(
-        CHAR_COLOR[channel]!,
-        value,
-        Math.exp(-crustDepth[index]! * CRUST_ABSORBANCE[channel]!),
-      ),
-    ),
-  );
+  const channels = createRawFinish(surface, layer, pixels).channels.map((field, channel) => {
+    const { linear, quadratic, minimum } = CRUST_CHANNELS[channel]!;
+    return crustDepth.map((depth, index) =>
+      mixValues(minimum, field[index]!, Math.exp(-depth * (linear + quadratic * depth))),
+    );
+  });
   const indentation = blurField(searDepth, surface.viewport, 4);
   const height = surface.height.map((value, index) => value - 0.5 * indentation[index]!);
   return { channels, height, gloss };
 }
 
-export function createBurntFinish(surface: Surface, cooked: Finish): Finish {
-  const { viewport, edgeDistance, prominence } = surface;
-  const cracks = createCoveredField(surface, (_, x, y) => {
+function computeCracks(surface: Surface, seed: number): Float32Array {
+  return createCoveredField(surface, (_, x, y) => {
     const distance = sampleCellBorderDistance(
-      x / CRACK_CELL_SIZE + 0.26 * sampleFractalNoise(x / 24, y / 24),
-      y / CRACK_CELL_SIZE + 0.26 * sampleFractalNoise(x / 24 + 50, y / 24),
+      x / CRACK_CELL_SIZE + 0.18 * sampleFractalNoise(x / 24, y / 24) + seed,
+      y / CRACK_CELL_SIZE + 0.18 * sampleFractalNoise(x / 24 + 50, y / 24),
     );
-    const opening = smoothStep(-0.3, 0.5, sampleNoise(x / 70 + 3, y / 70 + 8));
-    return smoothStep(0.04 + 0.075 * opening, 0, distance) * (0.25 + 0.75 * opening);
+    const opening = smoothStep(-0.35, 0.4, sampleNoise(x / 75 + seed, y / 75 + 8));
+    return smoothStep(0.04 + 0.06 * opening, 0, distance) * (0.25 + 0.7 * opening);
   });
-  const embers = cracks.map(
-    (crack, index) => smoothStep(0.3, 1.05, crack) * smoothStep(0, 12, edgeDistance[index]!),
-  );
+}
+
+export function createBurntFinish(surface: Surface, layer: FoodLayer, cooked: Finish): Finish {
+  const { viewport, coverage, edgeDistance, prominence } = surface;
+  // Any number that differs between outlines keeps foods from sharing one crack pattern.
+  const seed = layer.outline.length;
+  const cracks = computeCracks(surface, seed);
+  const embers = cracks.map((crack) => smoothStep(0.3, 1.05, crack));
   const glow = blurField(embers, viewport, 4 * viewport.scale);
   const ash = createCoveredField(surface, (index, x, y) => {
-    const patches =
-      0.6 * sampleFractalNoise(x / 44 + 60, y / 44) + 0.4 * sampleFractalNoise(x / 5, y / 5);
-    const edge = smoothStep(13, 0, Math.abs(edgeDistance[index]! - 4));
-    return 0.75 * smoothStep(0.05, 0.85, patches + 0.36 * edge + 0.14 * prominence[index]!);
+    const patches = 0.55 * sampleFractalNoise(x / 40 + seed, y / 40);
+    const flakes = 0.4 * sampleFractalNoise(x / 5, y / 5);
+    const edge = smoothStep(17, 0, Math.abs(edgeDistance[index]! - 2));
+    return 0.8 * smoothStep(0.02, 0.95, patches + flakes + 0.56 * edge + 0.13 * prominence[index]!);
   });
   const greenChannel = cooked.channels[1]!;
   const channels = cooked.channels.map((field, channel) =>
     field.map((value, index) => {
       // A trace of the cooked colour keeps bones, rinds and sear marks readable.
-      const charred = 0.045 + 0.14 * value + 0.08 * greenChannel[index]!;
+      const charred = 0.04 + 0.11 * value + 0.08 * greenChannel[index]!;
       return mixValues(charred, ASH_COLOR[channel]!, ash[index]!) * (1 - cracks[index]!);
     }),
   );
-  return {
-    channels,
-    height: cooked.height.map((height, index) => height - 2.5 * cracks[index]!),
-    gloss: 0.26,
-    emission: embers.map((ember, index) => 0.85 * ember + 0.9 * glow[index]!),
-  };
+  // Ash on the upper edges and embers on the lower ones separate the silhouette from dark coals.
+  const softCoverage = blurField(coverage, viewport, RIM_RADIUS_PIXELS);
+  const emission = createCoveredField(surface, (index, x, y) => {
+    const offset = RIM_RADIUS_PIXELS * viewport.width;
+    const rim = Math.max(0, softCoverage[index - offset]! - softCoverage[index + offset]!);
+    const flicker = 0.62 + 0.55 * sampleFractalNoise(x / 22, y / 22);
+    return 0.85 * embers[index]! + 0.9 * glow[index]! + rim * flicker;
+  });
+  const height = cooked.height.map((value, index) => value - 2.5 * cracks[index]!);
+  return { channels, height, gloss: 0.24, emission };
 }

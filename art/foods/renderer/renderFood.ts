@@ -48,7 +48,7 @@ export async function renderFood(drawFood: DrawFood) {
     ]);
     const raw = createRawFinish(surface, rawLayer, rawPixels);
     const cooked = createCookedFinish(surface, cookedLayer, cookedPixels);
-    const finishes = { raw, cooked, burnt: createBurntFinish(surface, cooked) };
+    const finishes = { raw, cooked, burnt: createBurntFinish(surface, cookedLayer, cooked) };
     const shadow = computeShadow(surface, rawLayer.material);
     for (const { state, canvas } of targets) {
       canvas.paintLayer(surface, shadow, lightSurface(surface, finishes[state]));
@@ -59,6 +59,6 @@ export async function renderFood(drawFood: DrawFood) {
     state,
     image: sharp(canvas.readPixels(), { raw: { width, height, channels: 4 } })
       .resize(IMAGE_WIDTH, IMAGE_HEIGHT)
-      .webp({ quality: 70, alphaQuality: 70, smartSubsample: true }),
+      .webp({ quality: 74, alphaQuality: 70, smartSubsample: true }),
   }));
 }

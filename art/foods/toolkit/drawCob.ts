@@ -5,17 +5,17 @@ import { SMOOTH_SKIN } from './materials';
 import { fillPath, raiseArea } from './paint';
 import { createList } from './paths';
 
-const COB = createTube('-160,0 0,0 190,0', [70, 78, 78, 73, 62, 42]);
+const COB = createTube('-160,0 0,0 190,0', [74, 84, 86, 83, 75, 56]);
 const ROW_COUNT = 8;
 const COLUMN_COUNT = 22;
-const KERNEL_LENGTH = 0.062;
+const KERNEL_LENGTH = 0.064;
 const RAW_COLORS = ['#fbdc5a', '#f8d244', '#fde888', '#fbdf6c'];
 const COOKED_COLORS = ['#ffc824', '#f9b91a', '#ffd446', '#fcc030'];
 const CHARRED_COLORS = ['#3f1c0a', '#77370e', '#b4640f', '#d98a16'];
 
 function traceKernel(column: number, row: number): string {
   const getCorner = (along: number, across: number) => {
-    const position = (column + along + (row % 2) * 0.4) * KERNEL_LENGTH - 0.23;
+    const position = (column + along + (row % 2) * 0.4) * KERNEL_LENGTH - 0.22;
     // Rows are foreshortened as they curve away around the cob.
     const offset = 1.06 * Math.sin(((row + across) / ROW_COUNT - 0.5) * 2.7);
     const [, y] = COB.getPoint(Math.max(0, Math.min(1, position)), offset);
@@ -51,7 +51,7 @@ export function drawCob(pickColor: PickColor, transform: string): FoodLayer {
     color: pickColor('#dba622', '#b06a0c'),
     markup: kernels.map(({ path, color }) => fillPath(path, color)).join(''),
     relief: raiseArea(kernels.map(({ path }) => path).join(''), 3, 0.85),
-    material: { ...SMOOTH_SKIN, bevel: 72, warp: 2, bumpHeight: 0.3, browning: 0.15 },
+    material: { ...SMOOTH_SKIN, bevel: 80, warp: 2, bumpHeight: 0.3, browning: 0.15 },
     transform,
   };
 }

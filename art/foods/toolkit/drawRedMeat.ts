@@ -17,15 +17,15 @@ export function drawRedMeat(
   pickColor: PickColor,
   { outline, fat, seams, marbling }: Cut,
 ): FoodLayer {
-  const fatColor = pickColor('#f7e2cc', '#edbd6c');
+  const fatColor = pickColor('#f7e2cc', '#e9b674');
   return {
     outline,
-    color: pickColor('#ba2c33', '#a85a2e'),
+    color: pickColor('#ba2c33', '#a5562b'),
     markup:
       strokePath(outline + seams, pickColor('#861622', '#7c3416'), 30, { opacity: 0.6, blur: 12 }) +
       paintMarbling(pickColor('#f8d6ca', '#cf9050'), 55, marbling) +
       strokePath(fat + seams, pickColor('#e58f86', '#c07a38'), 9, { opacity: 0.7, blur: 3 }) +
-      strokePath(seams, fatColor, 3.5, { opacity: 0.8, blur: 1 }) +
+      strokePath(seams, fatColor, 3.5, { opacity: 0.55, blur: 1 }) +
       fillPath(fat, fatColor, { blur: 1.6 }) +
       BLACK_PEPPER +
       SALT_FLAKES,

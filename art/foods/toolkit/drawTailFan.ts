@@ -15,7 +15,7 @@ interface TailFan {
 export function drawTailFan({ bladeCount, color, tipColor, transform }: TailFan): FoodLayer {
   const blades = createList(bladeCount, (index) => {
     const tip = movePoint([0, 0], (index - (bladeCount - 1) / 2) * 25, 88);
-    return createTube(`0,0 ${tip.join(',')}`, [10, 14, 18, 13]);
+    return createTube(`0,0 ${tip.join(',')}`, [11, 16, 21, 16]);
   });
   const outline = blades.map((blade) => blade.outline).join('');
   const ribs = blades

@@ -3,7 +3,7 @@ import { createTube } from './createTube';
 import type { FoodLayer, PickColor } from './FoodLayer';
 import { BONE, LEAF, SLICE } from './materials';
 import { carveGroove, fillPath, strokePath } from './paint';
-import { movePoint, repeatSvg, traceEllipse, traceLeaf, traceLine } from './paths';
+import { movePoint, repeatSvg, traceEllipse, traceLeaf, traceRay } from './paths';
 
 export function drawRosemary(pickColor: PickColor, transform: string): FoodLayer[] {
   const getRandom = createRandom(4);
@@ -30,21 +30,35 @@ export function drawRosemary(pickColor: PickColor, transform: string): FoodLayer
 }
 
 export function drawLemonSlice(pickColor: PickColor, transform: string): FoodLayer {
-  const membranes = repeatSvg(9, (index) => traceLine([[0, 0], movePoint([0, 0], index * 40, 50)]));
+  const membranes = repeatSvg(9, (index) => traceRay(index * 40, 50));
   const pulp = repeatSvg(36, (index) =>
     traceLeaf(movePoint([0, 0], index * 10, 14 + (index % 3) * 7), index * 10, 20, 3),
   );
   const pithColor = pickColor('#fdf8d8', '#fbeeb8');
   return {
     outline: traceEllipse([0, 0], 60),
-    color: '#f7cd1c',
+    color: '#f4d51e',
     markup:
       fillPath(traceEllipse([0, 0], 54), pithColor) +
-      fillPath(traceEllipse([0, 0], 48), pickColor('#f5d845', '#f3c52e')) +
+      fillPath(traceEllipse([0, 0], 48), pickColor('#efdc50', '#efd63e')) +
       fillPath(pulp, pithColor, { opacity: 0.4 }) +
       strokePath(membranes, pithColor, 3.4),
     relief: carveGroove(membranes + traceEllipse([0, 0], 49), 3, 0.15),
-    material: { ...SLICE, bevel: 4, thickness: 7, warp: 1.5, browning: 0.2 },
+    material: { ...SLICE, bevel: 4, thickness: 7, warp: 1.5, browning: 0.06 },
+    transform,
+  };
+}
+
+/** Draws three broad leaves, such as mint or sage, fanning upwards from the origin. */
+export function drawHerbLeaves(color: string, leafWidth: number, transform: string): FoodLayer {
+  const angles = [-150, -80, -10];
+  const midribs = angles.map((angle) => traceRay(angle, 70)).join('');
+  return {
+    outline: angles.map((angle) => traceLeaf([0, 0], angle, 82, leafWidth)).join(''),
+    color,
+    markup: strokePath(midribs, '#b4d894', 2),
+    relief: carveGroove(midribs, 5, 0.2),
+    material: { ...LEAF, bevel: 12, bumpHeight: 1.4, bumpSize: 8, warp: 3 },
     transform,
   };
 }

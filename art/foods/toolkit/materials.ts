@@ -56,7 +56,7 @@ export const SLICE: Material = {
   browning: 0.4,
 };
 
-export const BONE: Material = { ...SMOOTH_SKIN, bevel: 14, warp: 2.5, gloss: 0.25, browning: 0.4 };
+export const BONE: Material = { ...SMOOTH_SKIN, bevel: 14, warp: 2.5, gloss: 0.25, browning: 0.3 };
 
 export const LEAF: Material = { ...SMOOTH_SKIN, bevel: 5, warp: 1, gloss: 0.3, browning: 0.2 };
 

@@ -18,6 +18,11 @@ export function traceLine(points: Point[]): string {
   return `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }
 
+/** Traces a straight line from the origin. */
+export function traceRay(degrees: number, length: number): string {
+  return `M0 0L${movePoint([0, 0], degrees, length).join(' ')}`;
+}
+
 export function traceEllipse([x, y]: Point, radiusX: number, radiusY = radiusX): string {
   const arc = `A${radiusX} ${radiusY} 0 1 1`;
   return `M${x - radiusX} ${y}${arc} ${x + radiusX} ${y}${arc} ${x - radiusX} ${y}Z`;
