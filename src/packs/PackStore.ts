@@ -14,11 +14,18 @@ export interface PackListing extends Ownership {
 
 export type PurchaseResult = 'purchased' | 'cancelled' | 'pending';
 
+export interface PurchaseChange {
+  packId: string;
+  /** `revoked` describes one purchase; the user may have bought the pack again since. */
+  state: 'purchased' | 'pending' | 'revoked';
+}
+
 /** The platform's store. Each promise rejects when the store is unavailable. */
 export interface PackStore {
   listPacks(): Promise<PackListing>;
   purchase(packId: string): Promise<PurchaseResult>;
-  restore(): Promise<Ownership>;
-  /** Reports the complete ownership after a change that no call above returned. */
-  onChange(listener: (ownership: Ownership) => void): Unsubscribe;
+  /** Resolves with `cancelled` when the user dismisses the store's sign-in prompt. */
+  restore(): Promise<Ownership | 'cancelled'>;
+  /** Reports purchases as the store delivers them, possibly more than once. */
+  onChange(listener: (change: PurchaseChange) => void): Unsubscribe;
 }
