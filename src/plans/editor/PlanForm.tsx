@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useCore } from '../../core/Core';
+import { useNavigator } from '../../core/ScreenContext';
+import { useStore } from '../../core/Store';
+import { Button } from '../../ui/Button';
+import { FieldError } from '../../ui/FieldError';
+import { layout } from '../../ui/layout';
+import { RadioGroup } from '../../ui/RadioGroup';
+import { TextField } from '../../ui/TextField';
+import { MODE_NAMES, type Plan, planModeSchema } from '../Plan';
+import { usePlans } from '../Plans';
+import { computeDurationMs } from '../schedule/computeSchedule';
+import { useEatAtMs } from '../schedule/useEatAtMs';
+import { validatePlan } from '../validatePlan';
+import type { SaveResult } from './PlanEditor';
+import { PlanTimes } from './PlanTimes';
+import { SetTimeButton } from './SetTimeButton';
+import { StepList } from './StepList';
+
+const MODE_OPTIONS = planModeSchema.options.map((value) => ({ value, label: MODE_NAMES[value] }));
+
+export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () => void }) {
+  const { clock, device } = useCore();
+  const { editor, stepResolver } = usePlans();
+  const { closeScreen } = useNavigator();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
+  const steps = useStore(stepResolver)(draft.steps);
+  const durationMs = computeDurationMs(draft.mode, steps);
+  const eatAtMs = useEatAtMs(draft);
+  // After the first attempt to save, the messages follow each edit.
+  const errors = saveResult === null ? {} : validatePlan(draft, steps, clock.getWallMs());
+
+  function saveDraft(): void {
+    const result = editor.savePlan(draft);
+    Keyboard.dismiss();
+    if (result.type === 'saved') return closeScreen();
+    setSaveResult(result);
+    device.playHaptic('error');
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <>
+      <Animated.ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <TextField
+          label="Name"
+          placeholder="Name this dinner"
+          variant="heading"
+          value={draft.name}
+          error={errors.name}
+          onChangeText={(name) => editor.updateDraft({ name })}
+        />
+        <RadioGroup
+          label="Plan mode"
+          options={MODE_OPTIONS}
+          value={draft.mode}
+          onChange={(mode) => editor.updateDraft({ mode })}
+        />
+        {eatAtMs === null ? (
+          <SetTimeButton onPress={onPickTime} />
+        ) : (
+          <PlanTimes
+            eatAtMs={eatAtMs}
+            durationMs={durationMs}
+            onPickTime={onPickTime}
+            onClearTime={() => editor.updateDraft({ eatAtWallMs: null })}
+          />
+        )}
+        <FieldError message={errors.eatAt} />
+        <StepList
+          mode={draft.mode}
+          steps={steps}
+          startAtMs={eatAtMs === null ? null : eatAtMs - durationMs}
+          error={errors.steps}
+          scrollRef={scrollRef}
+        />
+      </Animated.ScrollView>
+      <View style={[layout.actionRow, styles.actions]}>
+        {saveResult?.type === 'write_failed' && (
+          <FieldError message="The plan couldn’t be saved. Free some storage and try again." />
+        )}
+        <Button label="Save" onPress={saveDraft} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, paddingHorizontal: 16, paddingBottom: 4 },
+  actions: { flexDirection: 'column' },
+});

@@ -1,0 +1,117 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { useCore } from '../../core/Core';
+import { useNavigator } from '../../core/ScreenContext';
+import { Button } from '../../ui/Button';
+import { FieldError } from '../../ui/FieldError';
+import { formatCount } from '../../ui/formatCount';
+import { joinDetails } from '../../ui/joinDetails';
+import { Text } from '../../ui/Text';
+import { MAX_STEP_COUNT, type PlanMode } from '../Plan';
+import { usePlans } from '../Plans';
+import { computeDurationMs, computeSchedule } from '../schedule/computeSchedule';
+import type { TimedStep } from '../schedule/TimedStep';
+import { TimelineCard } from '../schedule/TimelineCard';
+import { formatMinutes } from '../schedule/wallTime';
+import { StepRow } from './StepRow';
+import { useAppearanceCount } from './useAppearanceCount';
+
+const EMPTY_HINTS: Record<PlanMode, string> = {
+  sequential: 'Add each food in the order you’ll grill it.',
+  together: 'Add each food. We’ll time them to be ready together.',
+};
+
+function Hint({ children }: { children: string }) {
+  return (
+    <Text variant="caption" maxScale={1.5} color="textSecondary" style={styles.message}>
+      {children}
+    </Text>
+  );
+}
+
+interface Props {
+  mode: PlanMode;
+  steps: TimedStep[];
+  /** Null without an eat-at time. */
+  startAtMs: number | null;
+  error: string | undefined;
+  /** The list scrolls this view when a step is dragged to its edge. */
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+}
+
+/** The draft's steps on a timeline, reordered by dragging. */
+export function StepList({ mode, steps, startAtMs, error, scrollRef }: Props) {
+  const { device } = useCore();
+  const { moveStep } = usePlans().editor;
+  const { openScreen } = useNavigator();
+  const appearanceCount = useAppearanceCount();
+  const { entries, dinnerAtMs } = computeSchedule(mode, steps);
+  const durationMs = computeDurationMs(mode, steps);
+  const spareMs = durationMs - dinnerAtMs;
+  const isFull = steps.length >= MAX_STEP_COUNT;
+  const summary = joinDetails(formatCount(steps.length, 'step'), formatMinutes(durationMs));
+
+  function addStep(): void {
+    Keyboard.dismiss();
+    openScreen('planStep', {});
+  }
+
+  return (
+    <>
+      <TimelineCard title={steps.length === 0 ? 'Steps' : summary}>
+        {error !== undefined && (
+          <View style={styles.message}>
+            <FieldError message={error} />
+          </View>
+        )}
+        {steps.length === 0 ? (
+          <Hint>{EMPTY_HINTS[mode]}</Hint>
+        ) : (
+          <Sortable.Grid
+            // On iOS the drag gestures can stop working after the screen is re-attached.
+            key={appearanceCount}
+            data={entries}
+            keyExtractor={({ step }) => step.id}
+            renderItem={({ item, index }) => (
+              <StepRow
+                entry={item}
+                index={index}
+                stepCount={steps.length}
+                durationMs={durationMs}
+                startAtMs={startAtMs}
+              />
+            )}
+            customHandle
+            dragActivationDelay={0}
+            activeItemScale={1.03}
+            enableActiveItemSnap={false}
+            overDrag="vertical"
+            itemEntering={null}
+            itemExiting={null}
+            scrollableRef={scrollRef}
+            onDragStart={() => device.playHaptic('selection')}
+            onDragEnd={({ fromIndex, toIndex }) => moveStep(fromIndex, toIndex)}
+          />
+        )}
+        <Button
+          label="Add step"
+          variant="plain"
+          icon={Plus}
+          isDisabled={isFull}
+          onPress={addStep}
+        />
+      </TimelineCard>
+      {isFull && <Hint>{`A plan holds up to ${MAX_STEP_COUNT} steps.`}</Hint>}
+      {spareMs > 0 && (
+        <Hint>{`Food rests while the next step cooks, so you’ll have ${formatMinutes(spareMs)} to spare.`}</Hint>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: 16, paddingBottom: 8 },
+});

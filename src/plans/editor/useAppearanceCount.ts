@@ -1,0 +1,11 @@
+import { useState } from 'react';
+import { useIsFocused } from '../../core/ScreenContext';
+
+/** Returns a number that increases each time the screen becomes the topmost one again. */
+export function useAppearanceCount(): number {
+  const isFocused = useIsFocused();
+  const [latest, setLatest] = useState({ isFocused, appearanceCount: 0 });
+  if (latest.isFocused !== isFocused)
+    setLatest({ isFocused, appearanceCount: latest.appearanceCount + (isFocused ? 1 : 0) });
+  return latest.appearanceCount;
+}

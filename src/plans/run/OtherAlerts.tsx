@@ -1,0 +1,29 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { View } from 'react-native';
+import { useAlarms } from '../../alarms/Alarms';
+import { useStore, useStoreSelector } from '../../core/Store';
+import type { QueuedEvent } from '../../grill/events/CookEvent';
+import { EventBar } from '../../grill/events/EventBar';
+import { useEventQueue } from '../../grill/events/EventQueue';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { layout } from '../../ui/layout';
+
+/** Replaces the alarm banner: the due events other than `shownEvent`, and Silence. */
+export function OtherAlerts({ shownEvent }: { shownEvent?: QueuedEvent }) {
+  const { ringingAlarms, silenceAlarms } = useAlarms();
+  const isRinging = useStoreSelector(ringingAlarms, ({ length }) => length > 0);
+  const events = useStore(useEventQueue()).filter(
+    ({ id, isDue }) => isDue && id !== shownEvent?.id,
+  );
+  const [event] = events;
+  const silenceButton = { label: 'Silence', icon: BellOff, onPress: silenceAlarms };
+
+  if (!event) return isRinging && <Button {...silenceButton} variant="secondary" isCompact />;
+  return (
+    <View style={layout.row}>
+      <EventBar testID="other-event" event={event} events={events} style={layout.fill} />
+      {isRinging && <IconButton {...silenceButton} />}
+    </View>
+  );
+}
