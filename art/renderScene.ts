@@ -7,8 +7,10 @@ import { createSmokePuff } from './lottie/createSmokePuff';
 import { renderBell } from './scene/renderBell';
 import { renderBoard } from './scene/renderBoard';
 import { renderCoals } from './scene/renderCoals';
+import { renderDial } from './scene/renderDial';
 import { renderGlow } from './scene/renderGlow';
 import { renderGrateBar } from './scene/renderGrateBar';
+import { renderLid } from './scene/renderLid';
 import { renderVignette } from './scene/renderVignette';
 import { writeAsset } from './scene/writeAsset';
 
@@ -33,6 +35,8 @@ async function renderScene(): Promise<void> {
     coals: (await renderCoals()).webp(LOSSY),
     board: (await renderBoard()).webp(LOSSY),
     bell: renderBell().webp(LOSSY),
+    lid: renderLid().webp(LOSSY),
+    dial: renderDial().webp(LOSSY),
     grate_bar: renderGrateBar().webp(LOSSLESS),
     vignette: renderVignette().webp(LOSSLESS),
     glow: renderGlow().webp(LOSSLESS),

@@ -14,7 +14,11 @@ function buildReading(posture: FakePosture, { width, height }: Size): PostureRea
     isMultiWindow: false,
   };
   if (posture === 'flat') return base;
-  if (posture === 'tent') return { ...base, angleDegrees: 60, gravity: { x: 0, y: 0.9, z: 0.5 } };
+  if (posture === 'tent') {
+    // The hinge, along the window's long edge, is level.
+    const gravity = base.isLandscape ? { x: 0, y: 0.9, z: 0.5 } : { x: -0.9, y: 0, z: 0.5 };
+    return { ...base, angleDegrees: 60, gravity };
+  }
   const bounds = { x: 0, y: height / 2, width, height: 0 };
   return {
     ...base,

@@ -3,32 +3,57 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { GrillControls } from '../../grill/home/GrillControls';
 import { GrillGrate } from '../../grill/home/GrillGrate';
 import { UpcomingEvents } from '../../grill/home/UpcomingEvents';
+import { Hinge } from '../../posture/Hinge';
+import { useFoldLayout } from '../../posture/useFoldLayout';
 import { Screen } from '../../ui/Screen';
 import { useIsTwoColumn } from '../../ui/useIsTwoColumn';
 import { HomeHeader } from './HomeHeader';
+import { HomeLid } from './HomeLid';
+import { SideShelf } from './SideShelf';
 
 const MIN_TABLET_WIDTH = 740;
+const MIN_WIDE_FOLDABLE_WIDTH = 600;
+const SPACING = 8;
 
+/** The grate has the same position in the tree in every layout, so it stays mounted. */
 export function HomeScreen() {
   const { width } = useSafeAreaFrame();
-  const hasSidebar = useIsTwoColumn() || width >= MIN_TABLET_WIDTH;
+  const fold = useFoldLayout();
+  const isWideFoldable = fold !== null && width >= MIN_WIDE_FOLDABLE_WIDTH;
+  const hasSidebar = (useIsTwoColumn() || width >= MIN_TABLET_WIDTH) && fold === null;
+  const isSingleColumn = fold === null && !hasSidebar;
   return (
     <Screen isFullWidth>
-      <View style={[styles.content, hasSidebar && styles.columns]}>
-        {!hasSidebar && <HomeHeader />}
+      {fold && (
+        <>
+          <View style={[styles.upperPane, { height: fold.upperHeight }]}>
+            <HomeLid isWide={isWideFoldable} />
+          </View>
+          <Hinge height={fold.hingeHeight} />
+        </>
+      )}
+      <View style={[styles.content, !isSingleColumn && styles.columns, fold && styles.lowerPane]}>
+        {isSingleColumn && <HomeHeader />}
         <GrillGrate />
-        <View style={hasSidebar && styles.sidebar}>
-          {hasSidebar && <HomeHeader />}
-          {hasSidebar && <UpcomingEvents />}
-          <GrillControls />
-        </View>
+        {isSingleColumn && <GrillControls />}
+        {isWideFoldable && <SideShelf />}
+        {hasSidebar && (
+          <View style={styles.sidebar}>
+            <HomeHeader />
+            <UpcomingEvents />
+            <GrillControls />
+          </View>
+        )}
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: 8, padding: 8 },
+  content: { flex: 1, gap: SPACING, padding: SPACING },
   columns: { flexDirection: 'row' },
-  sidebar: { width: '34%', minWidth: 312, maxWidth: 380, gap: 8 },
+  sidebar: { width: '32%', minWidth: 312, maxWidth: 380, gap: SPACING },
+  // zIndex draws the lid's smoke over the hinge and the grate.
+  upperPane: { zIndex: 1, paddingHorizontal: SPACING },
+  lowerPane: { paddingTop: 0 },
 });

@@ -1,0 +1,69 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useAlarms } from '../../alarms/Alarms';
+import { useStore, useStoreSelector } from '../../core/Store';
+import { Button } from '../../ui/Button';
+import { radii } from '../../ui/theme';
+import { useEventQueue } from '../events/EventQueue';
+import { SLOT_COUNT } from '../grate/slots';
+import { useGrill } from '../Grill';
+import { QuickStartButtons } from './QuickStartButtons';
+import { RestingChip } from './RestingChip';
+
+/** A row of responses to an alarm, resting food and, with `hasQuickStart`, recent foods. */
+export function GrillStrip({ hasQuickStart }: { hasQuickStart: boolean }) {
+  const [nextEvent] = useStore(useEventQueue());
+  const { items, restingItems } = useGrill();
+  const { ringingAlarms, silenceAlarms } = useAlarms();
+  const isRinging = useStoreSelector(ringingAlarms, (alarms) => alarms.length > 0);
+  const isFull = useStoreSelector(items, ({ length }) => length === SLOT_COUNT);
+  const latestRestingFirst = [...useStore(restingItems)].sort(
+    (a, b) => b.restedAtMs - a.restedAtMs,
+  );
+  const dueItemId = nextEvent?.isDue ? nextEvent.itemId : undefined;
+  const canQuickStart = hasQuickStart && !isFull;
+
+  if (!isRinging && dueItemId === undefined && latestRestingFirst.length === 0 && !canQuickStart)
+    return null;
+  return (
+    // The key scrolls the row back to Silence when an alarm starts.
+    <ScrollView
+      key={String(isRinging)}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {isRinging && (
+        <Button
+          label="Silence"
+          icon={BellOff}
+          variant="secondary"
+          isCompact
+          onPress={silenceAlarms}
+          style={styles.stripButton}
+        />
+      )}
+      {dueItemId !== undefined && (
+        <Button
+          label="+1 min"
+          accessibilityLabel={`+1 min for ${nextEvent?.subject}`}
+          variant="secondary"
+          isCompact
+          onPress={() => items.extendItem(dueItemId)}
+          style={styles.stripButton}
+        />
+      )}
+      {latestRestingFirst.map((item) => (
+        <RestingChip key={item.id} item={item} />
+      ))}
+      {canQuickStart && <QuickStartButtons appearance="chip" />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, borderRadius: radii.medium },
+  stripContent: { flexGrow: 1, gap: 8 },
+  stripButton: { borderRadius: radii.medium },
+});

@@ -1,0 +1,74 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import {
+  EVENT_APPEARANCES,
+  formatEventTime,
+  formatEventTitle,
+  joinHints,
+  joinSubjects,
+} from '../grill/events/eventAppearances';
+import { isActionable } from '../grill/events/EventQueue';
+import { pulse, useShouldAnimate } from '../ui/motion';
+import { Text } from '../ui/Text';
+import { sizes } from '../ui/theme';
+import { useLayoutSize } from '../ui/useLayoutSize';
+import { ConfirmButton } from './ConfirmButton';
+import type { EventBatch } from './groupEvents';
+import { Headline } from './Headline';
+
+/** Longer titles use a smaller font. */
+const MAX_SHORT_TITLE_LENGTH = 24;
+
+/** The lid's form of the next-action bar: a countdown, and a button once the event is due. */
+export function LidNextEvent({ batch }: { batch: EventBatch }) {
+  const [size, handleLayout] = useLayoutSize();
+  const shouldAnimate = useShouldAnimate();
+  const [event] = batch;
+  const title = formatEventTitle({ ...event, subject: joinSubjects(batch) });
+  const hints = joinHints(batch);
+
+  return (
+    <View testID="next-action" onLayout={handleLayout} style={styles.event}>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        style={styles.summary}
+        contentContainerStyle={styles.summaryContent}
+      >
+        <Text
+          variant="heading"
+          size={title.length > MAX_SHORT_TITLE_LENGTH ? 20 : 27}
+          maxScale={1.1}
+          color={EVENT_APPEARANCES[event.kind].color}
+          isCentered
+        >
+          {title}
+        </Text>
+        {hints !== '' && (
+          <Text variant="smallLabel" maxScale={1.2} isCentered>
+            {hints}
+          </Text>
+        )}
+        {size && event.dueAtMs !== null && hints === '' && (
+          <Headline
+            format={(nowMs) => formatEventTime(event, nowMs)}
+            maxWidth={size.width}
+            maxHeight={event.isDue ? 36 : 60}
+            color="textPrimary"
+          />
+        )}
+      </ScrollView>
+      {isActionable(event) && (
+        <Animated.View style={event.isDue && shouldAnimate && pulse}>
+          <ConfirmButton batch={batch} height={sizes.largeTouchTarget} />
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  event: { flexShrink: 1, gap: 4 },
+  summary: { flexGrow: 0 },
+  summaryContent: { alignItems: 'center', gap: 6, paddingBottom: 8, overflow: 'hidden' },
+});

@@ -1,0 +1,45 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { StyleSheet, View } from 'react-native';
+import { useAlarms } from '../../alarms/Alarms';
+import { useStore } from '../../core/Store';
+import { joinSubjects } from '../../grill/events/eventAppearances';
+import { useGrill } from '../../grill/Grill';
+import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
+import type { EventBatch } from '../groupEvents';
+
+/** "+1 min" for the due items of `batch`, and "Silence" while any alarm rings. */
+export function AlarmButtons({ batch }: { batch: EventBatch | undefined }) {
+  const { extendItem } = useGrill().items;
+  const { ringingAlarms, silenceAlarms } = useAlarms();
+  const isRinging = useStore(ringingAlarms).length > 0;
+  const dueEvents = batch?.filter(({ isDue }) => isDue) ?? [];
+  const dueItemIds = dueEvents.flatMap(({ itemId }) => itemId ?? []);
+  const variant = dueEvents.length > 0 ? 'inverse' : 'secondary';
+  return (
+    <View style={layout.row}>
+      {dueItemIds.length > 0 && (
+        <Button
+          label="+1 min"
+          accessibilityLabel={`+1 min for ${joinSubjects(dueEvents)}`}
+          variant={variant}
+          onPress={() => dueItemIds.forEach(extendItem)}
+          style={styles.button}
+        />
+      )}
+      {isRinging && (
+        <Button
+          label="Silence"
+          icon={BellOff}
+          variant={variant}
+          onPress={silenceAlarms}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

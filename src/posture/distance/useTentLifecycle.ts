@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useNavigator } from '../../core/ScreenContext';
+import { useStoreSelector } from '../../core/Store';
+import { usePostureStore } from '../PostureStore';
+
+/**
+ * Records that the current tent posture has had its Distance View, so that closing the view does
+ * not reopen it. With `isOpenedByPosture`, closes the view when the posture ends.
+ */
+export function useTentLifecycle(isOpenedByPosture: boolean): void {
+  const store = usePostureStore();
+  const { closeScreen } = useNavigator();
+  const isTent = useStoreSelector(store, ({ posture }) => posture === 'tent');
+
+  useEffect(() => {
+    if (isTent) store.isTentHandled.set(true);
+    else if (isOpenedByPosture) closeScreen();
+  }, [store, isTent, isOpenedByPosture, closeScreen]);
+}
