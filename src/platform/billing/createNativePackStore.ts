@@ -51,11 +51,14 @@ export function createNativePackStore(nativeModule: BillingModule, clock: Clock)
   function receivePurchases(responseJson: string): BillingResult {
     const result = parseBillingResult(responseJson);
     for (const { productId, purchaseToken, state, isFinished } of result.purchases) {
-      if (state !== 'purchased' || !PACK_IDS.includes(productId)) continue;
-      unlistedPendingIds.delete(productId);
-      changes.emit({ packId: productId, state });
+      if (!PACK_IDS.includes(productId)) continue;
+      if (state === 'purchased') {
+        unlistedPendingIds.delete(productId);
+        changes.emit({ packId: productId, state });
+      }
+      const isFinal = state === 'purchased' || state === 'revoked';
       // After a failure the purchase stays unfinished, so the next query repeats this call.
-      if (!isFinished) void nativeModule.finishPurchase(purchaseToken);
+      if (isFinal && !isFinished) void nativeModule.finishPurchase(purchaseToken);
     }
     return result;
   }
