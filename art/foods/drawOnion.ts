@@ -19,17 +19,17 @@ export function drawOnion(pickColor: PickColor): FoodLayer[] {
       ),
     )
     .join('');
-  const skinColor = pickColor('#8c2468', '#7e2c4c');
+  const skinColor = pickColor('#8c2468', '#802456');
   return TRANSFORMS.map((transform) => ({
     outline: traceEllipse([0, 0], 150),
     color: pickColor('#f9f0f4', '#f5dcb8'),
     markup:
-      strokePath(rings, pickColor('#c874b0', '#c47c80'), 10, { opacity: 0.6, blur: 3.5 }) +
+      strokePath(rings, pickColor('#c874b0', '#b4608c'), 10, { opacity: 0.6, blur: 3.5 }) +
       strokePath(rings, skinColor, 3, { opacity: 0.8, blur: 0.8 }) +
       strokePath(traceEllipse([0, 0], 150), skinColor, 16, { blur: 1 }),
     relief: carveGroove(rings, 5, 0.22),
     material: { ...SLICE, thickness: 22, warp: 4.5, bumpHeight: 0.7, browning: 0.35 },
-    sear: { ...BAR_SEAR, width: 16, intensity: 0.8 },
+    sear: { ...BAR_SEAR, spacing: 88, width: 15, intensity: 0.75 },
     transform,
   }));
 }

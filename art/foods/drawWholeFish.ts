@@ -60,7 +60,7 @@ export function drawWholeFish(pickColor: PickColor): FoodLayer[] {
         fillPath(slashes, 'black', { opacity: 0.2, blur: 2 }) +
         raiseArea(traceEllipse([-218, -16], 12), 4, 0.25),
       material: { ...SMOOTH_SKIN, bevel: 80, browning: 0.5 },
-      sear: { ...BAR_SEAR, angles: [138], spacing: 64, width: 15, intensity: 0.65 },
+      sear: { ...BAR_SEAR, angles: [138], spacing: 84, width: 16, intensity: 0.5 },
       transform,
     },
     drawFin(

@@ -19,11 +19,14 @@ export interface Finish {
 const CRUST_CHANNELS = [
   { linear: 0.33, quadratic: 0.115, minimum: 0.11 },
   { linear: 0.84, quadratic: 0.09, minimum: 0.06 },
-  { linear: 1.75, quadratic: 0, minimum: 0.035 },
+  { linear: 1.95, quadratic: 0, minimum: 0.035 },
 ];
-const ASH_COLOR = [0.64, 0.62, 0.6];
+const ASH_COLOR = [0.84, 0.81, 0.77];
+const SCORCH_TINT = [0.21, 0.15, 0.15];
+/** Gamma below 1, which keeps brown food brighter than the coal bed. */
+const COOKED_GAMMA = 0.87;
 const CRACK_CELL_SIZE = 54;
-const RIM_RADIUS_PIXELS = 8;
+const RIM_RADIUS_PIXELS = 9;
 
 /** Skips the pixels outside the silhouette, where noise would be computed for nothing. */
 function createCoveredField(
@@ -94,7 +97,11 @@ export function createCookedFinish(surface: Surface, layer: FoodLayer, pixels: B
   const channels = createRawFinish(surface, layer, pixels).channels.map((field, channel) => {
     const { linear, quadratic, minimum } = CRUST_CHANNELS[channel]!;
     return crustDepth.map((depth, index) =>
-      mixValues(minimum, field[index]!, Math.exp(-depth * (linear + quadratic * depth))),
+      mixValues(
+        minimum,
+        Math.max(0, field[index]!) ** COOKED_GAMMA,
+        Math.exp(-depth * (linear + quadratic * depth)),
+      ),
     );
   });
   const indentation = blurField(searDepth, surface.viewport, 4);
@@ -120,17 +127,18 @@ export function createBurntFinish(surface: Surface, layer: FoodLayer, cooked: Fi
   const cracks = computeCracks(surface, seed);
   const embers = cracks.map((crack) => smoothStep(0.3, 1.05, crack));
   const glow = blurField(embers, viewport, 4 * viewport.scale);
+  const edgeWidth = Math.min(19, 7 + 0.35 * (layer.material.bevel + layer.material.thickness));
   const ash = createCoveredField(surface, (index, x, y) => {
     const patches = 0.55 * sampleFractalNoise(x / 40 + seed, y / 40);
     const flakes = 0.4 * sampleFractalNoise(x / 5, y / 5);
-    const edge = smoothStep(17, 0, Math.abs(edgeDistance[index]! - 2));
-    return 0.8 * smoothStep(0.02, 0.95, patches + flakes + 0.56 * edge + 0.13 * prominence[index]!);
+    const edge = smoothStep(edgeWidth, 2, Math.abs(edgeDistance[index]! - 1));
+    return 0.8 * smoothStep(0.02, 0.95, patches + flakes + 0.74 * edge + 0.13 * prominence[index]!);
   });
   const greenChannel = cooked.channels[1]!;
   const channels = cooked.channels.map((field, channel) =>
     field.map((value, index) => {
       // A trace of the cooked colour keeps bones, rinds and sear marks readable.
-      const charred = 0.04 + 0.11 * value + 0.08 * greenChannel[index]!;
+      const charred = 0.02 + SCORCH_TINT[channel]! * (value + 0.5 * greenChannel[index]!);
       return mixValues(charred, ASH_COLOR[channel]!, ash[index]!) * (1 - cracks[index]!);
     }),
   );
@@ -139,8 +147,8 @@ export function createBurntFinish(surface: Surface, layer: FoodLayer, cooked: Fi
   const emission = createCoveredField(surface, (index, x, y) => {
     const offset = RIM_RADIUS_PIXELS * viewport.width;
     const rim = Math.max(0, softCoverage[index - offset]! - softCoverage[index + offset]!);
-    const flicker = 0.62 + 0.55 * sampleFractalNoise(x / 22, y / 22);
-    return 0.85 * embers[index]! + 0.9 * glow[index]! + rim * flicker;
+    const flicker = 0.9 + 0.6 * sampleFractalNoise(x / 22, y / 22);
+    return 0.85 * embers[index]! + 1.15 * glow[index]! + rim * flicker;
   });
   const height = cooked.height.map((value, index) => value - 2.5 * cracks[index]!);
   return { channels, height, gloss: 0.24, emission };

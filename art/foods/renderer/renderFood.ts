@@ -13,7 +13,7 @@ export const FOOD_STATES = ['raw', 'cooked', 'burnt'] as const;
 const IMAGE_WIDTH = 600;
 const IMAGE_HEIGHT = 450;
 const SUPERSAMPLING = 2;
-const SHADOW_OPACITY = 0.6;
+const SHADOW_OPACITY = 0.72;
 const MAX_SHADOW_RADIUS = 11;
 
 function computeShadow({ viewport, coverage }: Surface, { bevel, thickness }: Material) {
@@ -59,6 +59,6 @@ export async function renderFood(drawFood: DrawFood) {
     state,
     image: sharp(canvas.readPixels(), { raw: { width, height, channels: 4 } })
       .resize(IMAGE_WIDTH, IMAGE_HEIGHT)
-      .webp({ quality: 74, alphaQuality: 70, smartSubsample: true }),
+      .webp({ quality: 70, alphaQuality: 70, smartSubsample: true }),
   }));
 }
