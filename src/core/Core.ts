@@ -40,8 +40,8 @@ export function createCore(platform: CorePlatform) {
   });
   const clock = createTimerClock(platform.clock, storage);
 
-  // Retries failed writes before the process can be terminated in the background.
-  appState.subscribe(() => storage.commit());
+  // Records any wall clock change, and retries failed writes, before the process can be terminated.
+  appState.subscribe(clock.saveAnchor);
 
   return {
     appState,

@@ -54,11 +54,13 @@ export function createTimerClock(clock: Clock, storage: Storage) {
     return wallOffsetMs;
   }
 
-  storage.appendToEveryCommit(() => buildUpsert('clock_anchor', { id: 'latest', ...readAnchor() }));
+  const buildAnchorUpsert = () => buildUpsert('clock_anchor', { id: 'latest', ...readAnchor() });
+  storage.appendToEveryCommit(buildAnchorUpsert);
 
   return {
     getNowMs,
     readAnchor,
+    saveAnchor: () => void storage.commit([buildAnchorUpsert()]),
     getWallMs: () => getNowMs() + getWallOffsetMs(),
     toWallMs: (timerMs: number) => timerMs + getWallOffsetMs(),
     toTimerMs: (wallMs: number) => wallMs - getWallOffsetMs(),

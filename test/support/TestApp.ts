@@ -68,10 +68,11 @@ export async function launchTestApp({
     /** Lets pending promises and due timeouts run. */
     flushTasks: () => time.advanceMs(0),
 
-    async launchProcess() {
+    /** Returns the platform of a new process. */
+    createPlatform() {
       app.clock = time.createProcessClock();
       app.appState = createStore('active');
-      app.services = createServices({
+      return {
         clock: app.clock,
         appState: app.appState,
         audio: app.audio,
@@ -85,7 +86,11 @@ export async function launchTestApp({
         generateRandom: createRandom(1),
         TimePicker: () => null,
         ...platform,
-      });
+      };
+    },
+
+    async launchProcess() {
+      app.services = createServices(app.createPlatform());
       await app.flushTasks();
     },
 

@@ -1,0 +1,35 @@
+import { formatCountdown, formatOvertime } from '../../src/core/duration';
+import { launchTestApp } from '../support/TestApp';
+
+it('ticks on the whole seconds before the next deadline', async () => {
+  const app = await launchTestApp();
+  const { ticker } = app.services.core;
+  await app.advanceSeconds(0.3);
+  const startedAtMs = app.getItem(await app.startFood('steak')).startedAtMs;
+  const offsetsMs = [];
+  ticker.subscribe(() => offsetsMs.push(ticker.get() - startedAtMs));
+
+  await app.advanceSeconds(2.5);
+
+  expect(offsetsMs).toEqual([1000, 2000]);
+});
+
+it('has no timeout after its last subscriber leaves', async () => {
+  const app = await launchTestApp();
+  const unsubscribe = app.services.core.ticker.subscribe(() => {});
+  unsubscribe();
+  expect(app.clock.getTimeoutCount()).toBe(0);
+});
+
+it.each([
+  [240_000, '4:00'],
+  [1, '0:01'],
+  [-500, '0:00'],
+  [3_600_000, '60:00'],
+])('formats a countdown of %i ms as %s', (remainingMs, expected) => {
+  expect(formatCountdown(remainingMs)).toBe(expected);
+});
+
+it('rounds overtime down', () => {
+  expect(formatOvertime(45_999)).toBe('+0:45');
+});
