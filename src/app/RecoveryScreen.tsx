@@ -30,15 +30,10 @@ export function RecoveryScreen({
         <Text color="textSecondary" isCentered>
           Your timers and alarms are still running.
         </Text>
-        {nextEvent && (
-          <EventBar
-            testID="next-action"
-            event={nextEvent}
-            events={events}
-            style={styles.eventBar}
-          />
-        )}
       </ScrollView>
+      {nextEvent && (
+        <EventBar testID="next-action" event={nextEvent} events={events} style={styles.eventBar} />
+      )}
       <View style={layout.actionRow}>
         {isClosable && (
           <Button label="Close" variant="secondary" onPress={closeScreen} style={layout.fill} />
@@ -51,5 +46,5 @@ export function RecoveryScreen({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 8, padding: 16 },
-  eventBar: { alignSelf: 'stretch', marginTop: 16 },
+  eventBar: { marginHorizontal: 16 },
 });

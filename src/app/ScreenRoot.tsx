@@ -43,7 +43,9 @@ function Overlays({ routeName }: Pick<Route, 'routeName'>) {
   const safeAreaPadding = useSafeAreaPadding();
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlays, safeAreaPadding]}>
-      {!SCREENS[routeName].showsEvents && <AlarmBanner />}
+      <View style={SCREENS[routeName].presentation !== 'landscape' && styles.headerArea}>
+        {!SCREENS[routeName].showsEvents && <AlarmBanner />}
+      </View>
       <ToastHost />
       {routeName !== 'distance' && <TentPostureListener />}
     </View>
@@ -88,5 +90,7 @@ export function ScreenRoot({
 }
 
 const styles = StyleSheet.create({
+  /** Keeps a toast below the screen's header. */
+  headerArea: { minHeight: 52, pointerEvents: 'box-none' },
   overlays: { gap: 8, marginTop: 6, pointerEvents: 'box-none' },
 });

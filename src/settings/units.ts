@@ -29,7 +29,7 @@ export function formatTemperature(celsius: number, units: Units): string {
 
 /** "2.5 cm" to the nearest half centimetre, or "1½ in" to the nearest quarter inch. */
 export function formatThickness(thicknessMm: number, units: Units): string {
-  if (units === 'C') return `${Math.round(thicknessMm / 5) / 2} cm`;
+  if (units === 'C') return `${Math.round(thicknessMm / 5) / 2}\u00a0cm`;
   const quarterCount = Math.round((thicknessMm / MM_PER_INCH) * 4);
-  return `${Math.floor(quarterCount / 4) || ''}${QUARTER_GLYPHS[quarterCount % 4]} in`;
+  return `${Math.floor(quarterCount / 4) || ''}${QUARTER_GLYPHS[quarterCount % 4]}\u00a0in`;
 }

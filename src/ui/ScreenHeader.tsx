@@ -6,6 +6,8 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { sizes } from './theme';
 
+const MAX_SHORT_TITLE_LENGTH = 16;
+
 interface Props {
   title: string;
   subtitle?: ReactNode;
@@ -17,13 +19,14 @@ interface Props {
 
 export function ScreenHeader({ title, subtitle, onBack, children }: Props) {
   const isNested = onBack !== undefined;
+  const largeVariant = title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <View style={[layout.row, styles.header]}>
       {isNested && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
       <View style={layout.fill}>
         <Text
           role="heading"
-          variant={isNested ? 'label' : 'title'}
+          variant={isNested ? 'label' : largeVariant}
           maxScale={1.3}
           isCentered={isNested}
         >

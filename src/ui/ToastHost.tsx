@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { layout } from './layout';
 import { fadeIn } from './motion';
 import { Text } from './Text';
-import { colors, radii, sizes } from './theme';
+import { colors, radii } from './theme';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -41,8 +41,7 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     alignSelf: 'center',
     gap: 0,
-    // Leaves the buttons in a header's corners uncovered.
-    marginHorizontal: sizes.largeTouchTarget,
+    marginHorizontal: 24,
     padding: 2,
     borderRadius: radii.large,
     backgroundColor: colors.textPrimary,

@@ -79,6 +79,7 @@ export function DonenessPicker({ food, value, onChange }: Props) {
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: 8 },
   option: {
+    minWidth: 66,
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',

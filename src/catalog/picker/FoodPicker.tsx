@@ -116,12 +116,13 @@ export function FoodPicker({ title, initialSelection, renderOptions, renderActio
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', justifyContent: 'center' },
-  list: { maxWidth: sizes.readableWidth, overflow: 'hidden' },
+  list: { minHeight: 60, maxWidth: sizes.readableWidth, overflow: 'hidden' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.large,
     borderTopRightRadius: radii.large,
     backgroundColor: colors.surface,
+    boxShadow: '0 -8px 24px rgba(0, 0, 0, 0.7)',
   },
   sidePanel: {
     width: 380,

@@ -25,6 +25,8 @@ export interface CookEvent {
   itemId?: string;
   /** What to verify before confirming. It is shown once the event is due. */
   hint?: string | null;
+  /** The part of `hint` that concerns food safety. */
+  safetyHint?: string | null;
   onConfirm(): void;
 }
 

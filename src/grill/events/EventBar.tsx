@@ -36,48 +36,53 @@ export function EventBar({ event, events, accessory, testID, style }: Props) {
   const batch = getEventBatch(events, event);
   const title = formatEventTitle({ ...event, subject: joinSubjects(batch) });
   const followingEvent = events.find((other) => !batch.includes(other));
-  const detail = joinHints(batch) || (followingEvent && formatFollowingEvent(followingEvent));
+  const hint = joinHints(batch);
+  const detailProps = { variant: 'smallLabel', size: 13, maxScale: 1.2 } as const;
 
   return (
     <View
       testID={testID}
-      style={[layout.row, styles.bar, event.isDue && { backgroundColor: colors[color] }, style]}
+      style={[styles.bar, event.isDue && { backgroundColor: colors[color] }, style]}
     >
-      <View accessible style={layout.fill}>
-        <Text
-          variant="heading"
-          size={title.length > MAX_SHORT_TITLE_LENGTH ? 19 : 24}
-          maxScale={1.2}
-          color={event.isDue ? 'textOnAccent' : 'textPrimary'}
-          numberOfLines={3}
-        >
-          {title}
-        </Text>
-        {detail !== undefined && (
+      <View style={layout.row}>
+        <View accessible style={layout.fill}>
           <Text
-            variant="smallLabel"
-            size={13}
+            variant="heading"
+            size={title.length > MAX_SHORT_TITLE_LENGTH ? 19 : 24}
             maxScale={1.2}
-            color={event.isDue ? 'textOnAccent' : 'textSecondary'}
-            numberOfLines={event.isDue ? 4 : 1}
+            color={event.isDue ? 'textOnAccent' : 'textPrimary'}
           >
-            {detail}
+            {title}
+          </Text>
+          {hint === '' && followingEvent && (
+            <Text
+              {...detailProps}
+              color={event.isDue ? 'textOnAccent' : 'textSecondary'}
+              numberOfLines={2}
+            >
+              {formatFollowingEvent(followingEvent)}
+            </Text>
+          )}
+        </View>
+        {accessory}
+        {isActionable(event) ? (
+          <Pressable
+            onPress={() => confirmEvents(batch)}
+            style={[layout.centered, styles.button, event.isDue && styles.dueButton]}
+          >
+            <Text variant="label" maxScale={1.1} color={event.isDue ? color : 'textOnAccent'}>
+              {confirmLabel}
+            </Text>
+          </Pressable>
+        ) : (
+          <Text variant="title" maxScale={1.1} style={styles.countdown}>
+            <TickingString format={(nowMs) => formatEventTime(event, nowMs)} />
           </Text>
         )}
       </View>
-      {accessory}
-      {isActionable(event) ? (
-        <Pressable
-          onPress={() => confirmEvents(batch)}
-          style={[layout.centered, styles.button, event.isDue && styles.dueButton]}
-        >
-          <Text variant="label" maxScale={1.1} color={event.isDue ? color : 'textOnAccent'}>
-            {confirmLabel}
-          </Text>
-        </Pressable>
-      ) : (
-        <Text variant="title" maxScale={1.1} style={styles.countdown}>
-          <TickingString format={(nowMs) => formatEventTime(event, nowMs)} />
+      {hint !== '' && (
+        <Text {...detailProps} size={14} color="textOnAccent" style={styles.hint}>
+          {hint}
         </Text>
       )}
     </View>
@@ -87,6 +92,7 @@ export function EventBar({ event, events, accessory, testID, style }: Props) {
 const styles = StyleSheet.create({
   bar: {
     minHeight: 68,
+    justifyContent: 'center',
     padding: 6,
     paddingLeft: 14,
     borderRadius: radii.medium,
@@ -100,5 +106,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textPrimary,
   },
   dueButton: { backgroundColor: colors.textOnAccent },
+  hint: { paddingVertical: 2 },
   countdown: { paddingRight: 8 },
 });

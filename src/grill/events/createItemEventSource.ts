@@ -1,4 +1,5 @@
 import type { Catalog } from '../../catalog/Catalog';
+import { getReadyCheck, isHighRisk } from '../../catalog/foodSafety';
 import { deriveStore } from '../../core/Store';
 import type { Settings } from '../../settings/Settings';
 import { getTakeOffHint, type GrillItem } from '../GrillItem';
@@ -17,6 +18,9 @@ export function createItemEventSource(
     const base = { id, itemId: id, subject: catalog.getName(item), artId: food.artId };
     const takeOff = {
       hint: getTakeOffHint(item, food, settings.units.get()),
+      safetyHint: isHighRisk(food)
+        ? getReadyCheck(food, item.doneness, settings.units.get())
+        : null,
       onConfirm: () => items.takeOffItem(id),
     };
 

@@ -72,24 +72,27 @@ export const EVENT_APPEARANCES: Record<CookEventKind, EventAppearance> = {
   },
 };
 
-const MAX_NAMED_SUBJECTS = 3;
+const MAX_SUBJECTS_LENGTH = 44;
 
-/** "Steak and Corn", or "Steak, Corn and 3 more". */
-export function joinSubjects(events: CookEvent[]): string {
-  const subjects = events.map(({ subject }) => subject);
-  const namedCount = MAX_NAMED_SUBJECTS - 1;
-  const parts =
-    subjects.length > MAX_NAMED_SUBJECTS
-      ? [...subjects.slice(0, namedCount), `${subjects.length - namedCount} more`]
-      : subjects;
-  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+/** "Steak, Burger and Corn", or "Steak, Corn and 3 more" when all names would be too long. */
+export function joinSubjects(events: CookEvent[], namedCount = events.length): string {
+  const parts = events.slice(0, namedCount).map(({ subject }) => subject);
+  if (namedCount < events.length) parts.push(`${events.length - namedCount} more`);
+  const text = [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+  const isTooLong = text.length > MAX_SUBJECTS_LENGTH && namedCount > 1;
+  return isTooLong ? joinSubjects(events, namedCount - 1) : text;
 }
 
-/** Joins the hints of the due events. With several events, each hint names its subject. */
+/** Returns a due event's hint. For several, returns each safety hint with the subjects it is for. */
 export function joinHints(events: QueuedEvent[]): string {
-  return events
-    .filter(({ isDue, hint }) => isDue && hint)
-    .map(({ subject, hint }) => (events.length > 1 ? `${subject}: ${hint}` : hint))
+  const dueEvents = events.filter(({ isDue }) => isDue);
+  if (dueEvents.length === 1) return dueEvents[0]?.hint ?? '';
+  const safetyHints = new Set(dueEvents.flatMap(({ safetyHint }) => safetyHint ?? []));
+  return [...safetyHints]
+    .map(
+      (hint) =>
+        `${joinSubjects(dueEvents.filter(({ safetyHint }) => safetyHint === hint))}: ${hint}`,
+    )
     .join('\n');
 }
 

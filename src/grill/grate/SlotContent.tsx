@@ -11,11 +11,19 @@ import type { SlotGrid } from './slots';
 /** The label's size at text scale 1. */
 const LABEL_SIZE = { width: 106, height: 48 };
 /** The share of the food's height that lies under the label. */
-const FOOD_OVERLAP = 0.16;
+const FOOD_OVERLAP = 0.2;
+const MAX_SHORT_NAME_LENGTH = 24;
+const MAX_SHORT_HEADLINE_LENGTH = 6;
+
+function getExposedHeight(foodWidth: number): number {
+  return (foodWidth / FOOD_ASPECT_RATIO) * (1 - FOOD_OVERLAP);
+}
 
 interface Props {
   grid: SlotGrid;
   renderFood: (width: number) => ReactNode;
+  /** Lets the food grow into the free slot above. */
+  hasRoomAbove?: boolean;
   name: string;
   /** The countdown, or a word such as "FLIP". */
   headline: ReactNode;
@@ -27,19 +35,35 @@ interface Props {
 }
 
 /** The food and its label in one slot of the grate. The text scales with the slot. */
-export function SlotContent({ grid, renderFood, name, headline, detail, dueColor, footer }: Props) {
+export function SlotContent({
+  grid,
+  hasRoomAbove = false,
+  renderFood,
+  name,
+  headline,
+  detail,
+  dueColor,
+  footer,
+}: Props) {
   const shouldAnimate = useShouldAnimate();
-  const scale = Math.min((grid.slotWidth - 4) / LABEL_SIZE.width, clamp(grid.scale * 0.9, 1, 1.5));
+  const scale = Math.min((grid.slotWidth - 4) / LABEL_SIZE.width, clamp(grid.scale * 0.8, 1, 1.5));
   const labelHeight = LABEL_SIZE.height * scale;
-  const maxFoodHeight = (grid.slotHeight - labelHeight - 2) / (1 - FOOD_OVERLAP);
-  const foodWidth = clamp(maxFoodHeight * FOOD_ASPECT_RATIO, 0, grid.slotWidth);
-  const contentHeight = (foodWidth / FOOD_ASPECT_RATIO) * (1 - FOOD_OVERLAP) + labelHeight;
-  const margin = (grid.slotHeight - contentHeight) / 2;
+  const freeHeight = Math.max(0, grid.slotHeight - labelHeight - 2);
+  const fittedWidth = Math.min(
+    (freeHeight / (1 - FOOD_OVERLAP)) * FOOD_ASPECT_RATIO,
+    grid.slotWidth,
+  );
+  const foodWidth = hasRoomAbove ? Math.min(fittedWidth * 2, grid.slotWidth * 1.15) : fittedWidth;
+  const margin = (grid.slotHeight - labelHeight - getExposedHeight(fittedWidth)) / 2;
+  const foodTop = margin + getExposedHeight(fittedWidth) - getExposedHeight(foodWidth);
+  const isLongName = name.length > MAX_SHORT_NAME_LENGTH;
+  const isLongHeadline =
+    typeof headline === 'string' && headline.length > MAX_SHORT_HEADLINE_LENGTH;
   const textColor = dueColor ? 'textOnAccent' : 'textPrimary';
 
   return (
-    <View style={[styles.content, { paddingTop: margin }]}>
-      {renderFood(foodWidth)}
+    <View style={styles.content}>
+      <View style={{ top: foodTop }}>{renderFood(foodWidth)}</View>
       <Animated.View
         style={[
           styles.label,
@@ -55,15 +79,20 @@ export function SlotContent({ grid, renderFood, name, headline, detail, dueColor
         <View style={{ paddingHorizontal: 6 * scale }}>
           <Text
             variant="smallLabel"
-            size={12 * scale}
+            size={(isLongName ? 10 : 12) * scale}
             maxScale={1}
             color={textColor}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {name}
           </Text>
           <View style={styles.values}>
-            <Text variant="heading" size={22 * scale} maxScale={1} color={textColor}>
+            <Text
+              variant="heading"
+              size={(isLongHeadline ? 15 : 22) * scale}
+              maxScale={1}
+              color={textColor}
+            >
               {headline}
             </Text>
             <Text

@@ -3,12 +3,12 @@ import type { Size } from '../../ui/useLayoutSize';
 
 export const SLOT_COUNT = 12;
 
-/** Fills the middle of the grate first. */
-const SLOT_FILL_ORDER = [4, 7, 5, 6, 3, 8, 1, 10, 2, 9, 0, 11];
+/** On a phone this spreads the first items out from the middle, which leaves them room. */
+const SLOT_FILL_ORDER = [4, 6, 8, 10, 0, 2, 3, 5, 1, 7, 9, 11];
 const COLUMN_COUNTS = [2, 3, 4, 6];
 const GRATE_PADDING = 8;
-/** The size of a slot at scale 1. */
-const BASE_SLOT_SIZE = { width: 112, height: 104 };
+/** The slot at scale 1. It is wide, so that a banner on a phone does not change the columns. */
+const BASE_SLOT_SIZE = { width: 112, height: 80 };
 
 export function findFreeSlotIndex(items: { slotIndex: number }[]): number | null {
   return (
@@ -20,7 +20,7 @@ export interface SlotGrid {
   columnCount: number;
   slotWidth: number;
   slotHeight: number;
-  /** How much larger than on a typical phone a card can be. */
+  /** The slot's size as a multiple of BASE_SLOT_SIZE. */
   scale: number;
 }
 
@@ -42,6 +42,15 @@ export function getSlotFrame({ columnCount, slotWidth, slotHeight }: SlotGrid, s
     width: slotWidth,
     height: slotHeight,
   };
+}
+
+export function isSlotAboveFree(
+  grid: SlotGrid,
+  slotIndex: number,
+  items: { slotIndex: number }[],
+): boolean {
+  const aboveIndex = slotIndex - grid.columnCount;
+  return aboveIndex >= 0 && !items.some((item) => item.slotIndex === aboveIndex);
 }
 
 /** Returns the slot nearest to `slotIndex` after moving it by `deltaX` and `deltaY` points. */

@@ -4,7 +4,7 @@ import { useStore } from '../../core/Store';
 import { colors, radii } from '../../ui/theme';
 import type { Size } from '../../ui/useLayoutSize';
 import { Grate } from '../grate/Grate';
-import { computeSlotGrid, getSlotFrame, SLOT_COUNT } from '../grate/slots';
+import { computeSlotGrid, getSlotFrame, isSlotAboveFree, SLOT_COUNT } from '../grate/slots';
 import { useGrill } from '../Grill';
 import { ItemCard } from '../item/ItemCard';
 import { isRunning } from '../timer/ItemTimer';
@@ -28,7 +28,13 @@ export function GrillGrate() {
           {items.length === 0 && <EmptyGrate size={size} />}
           {isDragging && <SlotOutlines size={size} />}
           {items.map((item) => (
-            <ItemCard key={item.id} item={item} grateSize={size} onDraggingChange={setIsDragging} />
+            <ItemCard
+              key={item.id}
+              item={item}
+              grateSize={size}
+              hasRoomAbove={isSlotAboveFree(computeSlotGrid(size), item.slotIndex, items)}
+              onDraggingChange={setIsDragging}
+            />
           ))}
         </>
       )}

@@ -36,10 +36,16 @@ function formatStatus(item: GrillItem, nowMs: number): string {
 interface Props {
   item: GrillItem;
   grateSize: Size;
+  hasRoomAbove: boolean;
   onDraggingChange: (isDragging: boolean) => void;
 }
 
-export const ItemCard = memo(function ItemCard({ item, grateSize, onDraggingChange }: Props) {
+export const ItemCard = memo(function ItemCard({
+  item,
+  hasRoomAbove,
+  grateSize,
+  onDraggingChange,
+}: Props) {
   const catalog = useCatalog();
   const { moveItem } = useGrill().items;
   const { openScreen } = useNavigator();
@@ -60,6 +66,7 @@ export const ItemCard = memo(function ItemCard({ item, grateSize, onDraggingChan
       <SlotContent
         grid={grid}
         renderFood={(width) => <ItemFood item={item} width={width} />}
+        hasRoomAbove={hasRoomAbove}
         name={name}
         headline={due ? due.keyword : time}
         detail={due ? time : status}

@@ -23,7 +23,7 @@ import { TimerRing } from './TimerRing';
 import { useItem } from './useItem';
 
 /** The height that the sheet needs besides the ring. */
-const FIXED_HEIGHT = { oneColumn: 450, twoColumn: 196 };
+const FIXED_HEIGHT = { oneColumn: 460, twoColumn: 204 };
 const TWO_COLUMN_WIDTH = 700;
 
 export function ItemSheet({ itemId }: RouteParams['item']) {
