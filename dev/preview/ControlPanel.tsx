@@ -64,13 +64,6 @@ export function ControlPanel({ preview }: { preview: Preview }) {
   const { clock, appState, deviceName, posture, packStore, alarmSystem } = preview;
   const isLocked = useStore(appState) === 'background';
 
-  // The user leaves the app to change a system setting.
-  function changePermission(permission: string): void {
-    appState.set('background');
-    alarmSystem.permissions.allowsNotifications = permission === 'granted';
-    appState.set('active');
-  }
-
   return (
     <aside>
       <h2>Preview controls</h2>
@@ -96,7 +89,7 @@ export function ControlPanel({ preview }: { preview: Preview }) {
         label="Notifications"
         values={['granted', 'denied']}
         initialValue={alarmSystem.permissions.allowsNotifications ? 'granted' : 'denied'}
-        onChange={changePermission}
+        onChange={(permission) => preview.setNotificationsAllowed(permission === 'granted')}
       />
       <Select
         label="Store"

@@ -20,23 +20,27 @@ function readOption<Value extends string>(name: string, values: readonly Value[]
   return values.find((value) => value === query.get(name)) ?? null;
 }
 
+function createLocalStore<Value>(key: string, defaultValue: Value) {
+  const storedJson = localStorage.getItem(key);
+  const store = createStore(storedJson === null ? defaultValue : (JSON.parse(storedJson) as Value));
+  store.subscribe(() => localStorage.setItem(key, JSON.stringify(store.get())));
+  return store;
+}
+
 /** The clock continues across a reload, including the time that was skipped. */
 function createPersistentClock() {
   const speed = Number(query.get('speed') ?? 1);
-  const stored = JSON.parse(localStorage.getItem('clock') ?? 'null') as {
-    wallMs: number;
-    dateMs: number;
-  } | null;
-  const firstWallMs = new Date(query.get('now') ?? Date.now()).getTime();
+  const dateMs = Date.now();
+  const reading = createLocalStore('clock', {
+    wallMs: new Date(query.get('now') ?? dateMs).getTime(),
+    dateMs,
+  });
   const clock = createFakeClock(
-    stored ? stored.wallMs + (Date.now() - stored.dateMs) * speed : firstWallMs,
+    reading.get().wallMs + (dateMs - reading.get().dateMs) * speed,
     speed,
   );
   addEventListener('pagehide', () =>
-    localStorage.setItem(
-      'clock',
-      JSON.stringify({ wallMs: clock.getWallMs(), dateMs: Date.now() }),
-    ),
+    reading.set({ wallMs: clock.getWallMs(), dateMs: Date.now() }),
   );
   return clock;
 }
@@ -52,7 +56,10 @@ export async function createPreview() {
   const appState = createStore<AppState>('active');
   const posture = createStore(readOption('posture', FAKE_POSTURES) ?? 'flat');
   const storeBehavior = readOption('store', STORE_BEHAVIORS) ?? 'available';
-  const packStore = createFakePackStore(storeBehavior);
+  const packStore = createFakePackStore(
+    storeBehavior,
+    createLocalStore('purchases', ['pack_seafood']),
+  );
 
   const resizes = createEmitter();
   addEventListener('resize', () => resizes.emit());
@@ -80,6 +87,13 @@ export async function createPreview() {
   // The preview has no permission prompt; the query parameter or the panel is the answer.
   alarmSystem.permissions.hasAnsweredPrompt = true;
 
+  // The user leaves the app to change a system setting.
+  function setNotificationsAllowed(isAllowed: boolean): void {
+    appState.set('background');
+    alarmSystem.permissions.allowsNotifications = isAllowed;
+    appState.set('active');
+  }
+
   const services = createServices({
     clock,
     audio,
@@ -103,6 +117,7 @@ export async function createPreview() {
 
   return {
     services,
+    setNotificationsAllowed,
     clock,
     appState,
     posture,
