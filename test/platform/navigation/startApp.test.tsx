@@ -1,0 +1,42 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ApplicationMock, mockNativeComponents } from 'react-native-navigation/Mock';
+import { startApp } from '../../../src/platform/navigation/startApp';
+import { launchTestApp } from '../../support/TestApp';
+
+let app;
+beforeEach(async () => {
+  app = await launchTestApp();
+  await app.terminateProcess();
+  mockNativeComponents();
+  render(<ApplicationMock entryPoint={() => startApp(app.createPlatform())} />);
+  await act(app.flushTasks);
+});
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await act(() => app.advanceSeconds(1));
+}
+
+it('boots to Home', async () => {
+  expect(await screen.findByRole('button', { name: 'Add food' })).toBeOnTheScreen();
+});
+
+it('shares the services between a modal and Home', async () => {
+  await pressButton('Add food');
+  await pressButton('Recent: Steak');
+  await pressButton('Place and start');
+  expect(screen.getByText('Flip Steak')).toBeOnTheScreen();
+});
+
+it('dismisses a modal', async () => {
+  await pressButton('Add food');
+  await pressButton('Close');
+  expect(screen.queryByLabelText('Search foods')).toBeNull();
+});
+
+it('ticks on Home again after a modal closes', async () => {
+  await pressButton('Start Steak');
+  await pressButton('Add food');
+  await pressButton('Close');
+  expect(screen.getByText('3:57')).toBeOnTheScreen();
+});
