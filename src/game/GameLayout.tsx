@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Hinge } from '../posture/Hinge';
+import { Lid } from '../posture/Lid';
+import { useFoldLayout } from '../posture/useFoldLayout';
+import { Screen } from '../ui/Screen';
+import { useIsTwoColumn } from '../ui/useIsTwoColumn';
+import { useRound } from './Game';
+
+export function useGameLayoutKind(): 'stacked' | 'sidebar' | 'folded' {
+  const isFolded = useFoldLayout() !== null;
+  const isTwoColumn = useIsTwoColumn();
+  if (isFolded) return 'folded';
+  return isTwoColumn ? 'sidebar' : 'stacked';
+}
+
+function GameLid({ children }: { children: ReactNode }) {
+  const itemCount = useRound(({ items }) => items.length);
+  return (
+    <Lid itemCount={itemCount}>
+      <View style={styles.lidContent}>{children}</View>
+    </Lid>
+  );
+}
+
+interface Props {
+  /** Above the grate, at the top of the sidebar, or on the lid. */
+  header: ReactNode;
+  grate: ReactNode;
+  /** Below the grate, or at the bottom of the sidebar. */
+  footer?: ReactNode;
+}
+
+export function GameLayout({ header, grate, footer }: Props) {
+  const foldLayout = useFoldLayout();
+  const layoutKind = useGameLayoutKind();
+  const hasSidebar = layoutKind === 'sidebar';
+  return (
+    <Screen isFullWidth>
+      {foldLayout && (
+        <>
+          <View style={[styles.upperPane, { height: foldLayout.upperHeight }]}>
+            <GameLid>{header}</GameLid>
+          </View>
+          <Hinge height={foldLayout.hingeHeight} />
+        </>
+      )}
+      <View style={[styles.mainPane, styles[layoutKind]]}>
+        {layoutKind === 'stacked' && header}
+        {grate}
+        {hasSidebar ? (
+          <View style={styles.sidebarColumn}>
+            {header}
+            {footer}
+          </View>
+        ) : (
+          footer
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  upperPane: { paddingTop: 8, paddingHorizontal: 8 },
+  lidContent: { flex: 1, justifyContent: 'space-evenly', padding: 12 },
+  mainPane: { flex: 1, gap: 8, padding: 8 },
+  stacked: { flexDirection: 'column' },
+  sidebar: { flexDirection: 'row' },
+  folded: { paddingTop: 0 },
+  // Matches Home's sidebar, so that the mode toggle stays in position.
+  sidebarColumn: { width: '34%', minWidth: 312, maxWidth: 380, gap: 8 },
+});

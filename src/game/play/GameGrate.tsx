@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { Grate } from '../../grill/grate/Grate';
+import { computeSlotGrid, getSlotFrame } from '../../grill/grate/slots';
+import { layout } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { colors } from '../../ui/theme';
+import { useRound } from '../Game';
+import { FinalCountdown } from './FinalCountdown';
+import { FloatingLabels } from './FloatingLabels';
+import { GameItemCard } from './GameItemCard';
+import { PausePanel } from './PausePanel';
+
+function EmptyGrateHint() {
+  const hasOrder = useRound(({ orders }) => orders.length > 0);
+  return (
+    <View style={[layout.card, styles.hint]}>
+      <Text variant="heading" maxScale={1.2} isCentered>
+        {hasOrder ? 'Tap an order to grill it' : 'No orders waiting'}
+      </Text>
+      <Text color="textSecondary" maxScale={1.4} isCentered>
+        Ring the bell for more
+      </Text>
+    </View>
+  );
+}
+
+export function GameGrate() {
+  const items = useRound((round) => round.items);
+  const isPaused = useRound(({ state }) => state === 'paused');
+  return (
+    <Grate itemCount={items.length}>
+      {(size) => (
+        <>
+          <FinalCountdown />
+          <View aria-hidden={isPaused} collapsable={false} style={[layout.fill, layout.centered]}>
+            {items.length === 0 && !isPaused && <EmptyGrateHint />}
+            {items.map((item) => (
+              <GameItemCard key={item.id} item={item} grateSize={size} isDisabled={isPaused} />
+            ))}
+          </View>
+          <FloatingLabels
+            area="grate"
+            getFrame={(slotIndex) => getSlotFrame(computeSlotGrid(size), slotIndex)}
+          />
+          {isPaused && <PausePanel />}
+        </>
+      )}
+    </Grate>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { gap: 0, margin: 16, paddingHorizontal: 24, backgroundColor: colors.overlay },
+});

@@ -1,0 +1,63 @@
+import { Image, StyleSheet, View } from 'react-native';
+import boardImage from '../../../assets/scene/board.webp';
+import { FoodImage } from '../../catalog/FoodImage';
+import { layout } from '../../ui/layout';
+import { useLayoutSize } from '../../ui/useLayoutSize';
+import { useRound } from '../Game';
+import { countOutcomes } from '../round/scoring';
+
+const BOARD_ASPECT_RATIO = 10 / 7;
+const MIN_WIDTH = 100;
+
+/** Sizes and offsets from the centre, as fractions of the board's width. */
+const PLACEMENTS = [
+  { size: 0.5, x: 0, y: 0.02, rotate: '-6deg' },
+  { size: 0.36, x: -0.27, y: -0.13, rotate: '-24deg' },
+  { size: 0.36, x: 0.27, y: -0.13, rotate: '22deg' },
+  { size: 0.32, x: -0.28, y: 0.15, rotate: '18deg' },
+];
+
+/** A board with food that the round served, or with what it burnt when it served nothing. */
+export function Platter() {
+  const outcomes = useRound((round) => round.outcomes);
+  const [area, handleLayout] = useLayoutSize();
+  const width = area ? Math.min(area.width, area.height * BOARD_ASPECT_RATIO) : 0;
+  const shownKind = countOutcomes(outcomes, 'served') > 0 ? 'served' : 'burnt';
+  const artIds = [
+    ...new Set(outcomes.filter(({ kind }) => kind === shownKind).map(({ artId }) => artId)),
+  ];
+
+  const foods = PLACEMENTS.map(({ size, x, y, rotate }, index) => {
+    const artId = artIds[index];
+    if (artId === undefined) return null;
+    const transform = [{ translateX: x * width }, { translateY: y * width }, { rotate }];
+    return (
+      <FoodImage
+        key={artId}
+        artId={artId}
+        width={size * width}
+        appearance={shownKind === 'served' ? 'cooked' : 'burnt'}
+        style={[styles.layer, { transform, zIndex: PLACEMENTS.length - index }]}
+      />
+    );
+  });
+
+  return (
+    <View aria-hidden onLayout={handleLayout} style={[layout.centered, styles.area]}>
+      {width >= MIN_WIDTH && (
+        <>
+          <Image
+            source={boardImage}
+            style={[styles.layer, { width, height: width / BOARD_ASPECT_RATIO }]}
+          />
+          {foods}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, maxHeight: 320, alignSelf: 'stretch' },
+  layer: { position: 'absolute' },
+});
