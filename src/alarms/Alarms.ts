@@ -39,6 +39,8 @@ export function createAlarms({ core, settings, scheduler, sources, applyAction }
   });
   /** True once the app is in the foreground and knows what the platform has already presented. */
   let isAppAlerting = false;
+  /** False while an unreadable database may hold the items of the platform's alarms. */
+  let shouldReconcile = storage.isAvailable;
 
   const isInBackground = () => appState.get() === 'background';
   const getGroups = () => sources.flatMap((source) => source.get());
@@ -77,7 +79,8 @@ export function createAlarms({ core, settings, scheduler, sources, applyAction }
     const expiryTimesMs = ringer.ringingAlarms.get().map(({ expiresAtMs }) => expiresAtMs);
     timer.scheduleEarliest([...fireTimesMs, ...expiryTimesMs].filter((atMs) => atMs > nowMs));
     if (groups.length > 0) access.requestPermission();
-    requestReconciliation();
+    shouldReconcile ||= groups.length > 0;
+    if (shouldReconcile) requestReconciliation();
   }
 
   /** Keeps the future alarms, and the due alarms that are ringing or have not alerted yet. */

@@ -11,6 +11,15 @@ export const [IsVisibleContext, useIsVisible] = createRequiredContext<boolean>('
 /** True for the topmost screen. */
 export const [IsFocusedContext, useIsFocused] = createRequiredContext<boolean>('IsFocusedContext');
 
+/** Closes the screen once `shouldClose` is true. iOS cannot dismiss a modal under another one. */
+export function useAutoClose(shouldClose: boolean): void {
+  const { closeScreen } = useNavigator();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (shouldClose && isFocused) closeScreen();
+  }, [shouldClose, isFocused, closeScreen]);
+}
+
 /** Calls `onBack` instead of closing the screen when Android's back button is pressed. */
 export function useBackHandler(onBack: () => void): void {
   const navigator = useNavigator();

@@ -14,7 +14,13 @@ export function openNitroDatabase(sqlite: Pick<typeof NitroSQLite, 'open' | 'nat
   return {
     execute: ({ sql, params }) => connection.execute(sql, params).results,
     executeBatch(statements) {
-      connection.executeBatch(statements.map(({ sql, params }) => ({ query: sql, params })));
+      // The driver reads an empty `params` as zero parameter sets, and skips the statement.
+      connection.executeBatch(
+        statements.map(({ sql, params }) => ({
+          query: sql,
+          params: params?.length ? params : undefined,
+        })),
+      );
     },
   };
 }

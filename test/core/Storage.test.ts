@@ -80,6 +80,10 @@ describe('a database that cannot be opened', () => {
     await app.restartProcess();
   });
 
+  it('leaves the scheduled alarms in place', () => {
+    expect(app.listScheduledAlarms()).toContainEqual(['Flip Steak', 240]);
+  });
+
   it('still allows timers', async () => {
     await app.startFood('corn');
     expect(app.listScheduledAlarms()).toContainEqual(['Flip Corn', 180]);

@@ -1,13 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useCatalog } from '../../catalog/Catalog';
 import { formatOptions } from '../../catalog/foodNames';
 import { clamp } from '../../core/clamp';
 import type { RouteParams } from '../../core/Navigator';
-import { useNavigator } from '../../core/ScreenContext';
+import { useAutoClose } from '../../core/ScreenContext';
 import { useUnits } from '../../settings/units';
 import { IconButton } from '../../ui/IconButton';
 import { joinDetails } from '../../ui/joinDetails';
@@ -30,7 +30,6 @@ export function ItemSheet({ itemId }: RouteParams['item']) {
   const item = useItem(itemId);
   const catalog = useCatalog();
   const { updatePortion } = useGrill().items;
-  const { closeScreen } = useNavigator();
   const units = useUnits();
   const isTwoColumn = useIsTwoColumn();
   const { height } = useSafeAreaFrame();
@@ -39,11 +38,8 @@ export function ItemSheet({ itemId }: RouteParams['item']) {
     editedPortion !== null && editedPortion.label !== item?.label,
   );
 
-  const isRemoved = item === undefined;
-  useEffect(() => {
-    if (isRemoved) closeScreen();
-  }, [isRemoved, closeScreen]);
-  if (isRemoved) return null;
+  useAutoClose(item === undefined);
+  if (item === undefined) return null;
 
   const food = catalog.getFood(item.foodId);
   const ringDiameter = clamp(

@@ -29,7 +29,10 @@ export function createIosAlarmScheduler(
     })),
   );
 
-  async function replaceRequests(expectedRequests: NotificationRequest[]): Promise<void> {
+  async function replaceRequests(
+    expectedRequests: NotificationRequest[],
+    nowWallMs: number,
+  ): Promise<void> {
     const pendingRequests = await new Promise<NotificationRequest[]>((resolve) =>
       notifications.getPendingNotificationRequests(resolve),
     );
@@ -39,7 +42,8 @@ export function createIosAlarmScheduler(
       pendingIds.filter((id) => !expectedIds.includes(id)),
     );
     for (const request of expectedRequests) {
-      if (!pendingIds.includes(request.id)) notifications.addNotificationRequest(request);
+      if (pendingIds.includes(request.id) || Number(request.fireDate) <= nowWallMs) continue;
+      notifications.addNotificationRequest(request);
     }
   }
 
@@ -58,7 +62,8 @@ export function createIosAlarmScheduler(
       try {
         acceptedIds = await nativeModule.setAlarmSchedule(JSON.stringify(nativeSchedule));
       } finally {
-        await replaceRequests(buildNotificationRequests(schedule, acceptedIds));
+        const requests = buildNotificationRequests(schedule, acceptedIds);
+        await replaceRequests(requests, schedule.clockAnchor.wallMs);
       }
     },
     getPermission: async () =>

@@ -7,6 +7,10 @@ import type { NotificationUserInfo, SystemAlarm } from '../NativeAlarmSchedule';
 const MAX_PENDING_REQUESTS = 64;
 /** A notification sounds once, so an alarm repeats as further notifications. */
 const REPEAT_INTERVAL_MS = 20 * SECOND_MS;
+/** iOS may deliver a request this long after its fire date. Removing it earlier loses the alert. */
+const DELIVERY_LATENCY_MS = 2 * SECOND_MS;
+/** An AlarmKit alarm also serves the alarms that are due at most this long after it. */
+const COALESCING_WINDOW_MS = 10 * SECOND_MS;
 
 interface WallClockAlarm extends NotificationUserInfo {
   id: string;
@@ -48,18 +52,22 @@ function listAlarms({ groups, clockAnchor, ringDurationMs }: AlarmSchedule): Wal
     .sort((a, b) => a.fireAtWallMs - b.fireAtWallMs);
 }
 
-/** Selects at most one repeating alarm per minute: AlarmKit can silence two in the same minute. */
+/**
+ * Keeps the alarms a minute apart, because AlarmKit can silence two in the same minute. A deferred
+ * alarm has its own id, so that its punctual notification stays audible.
+ */
 export function buildSystemAlarms(schedule: AlarmSchedule): SystemAlarm[] {
   const systemAlarms: SystemAlarm[] = [];
   for (const { id, groupId, template, fireAtWallMs } of listAlarms(schedule)) {
-    const gapMs = fireAtWallMs - (systemAlarms.at(-1)?.fireAtWallMs ?? -Infinity);
-    if (!template.isRepeating || gapMs < MINUTE_MS) continue;
+    const previousAtWallMs = systemAlarms.at(-1)?.fireAtWallMs ?? -Infinity;
+    if (!template.isRepeating || fireAtWallMs <= previousAtWallMs + COALESCING_WINDOW_MS) continue;
+    const earliestAtWallMs = previousAtWallMs + MINUTE_MS;
     systemAlarms.push({
-      id,
+      id: fireAtWallMs < earliestAtWallMs ? `${id}:deferred` : id,
       groupId,
       title: template.title,
       soundName: template.soundName,
-      fireAtWallMs,
+      fireAtWallMs: Math.max(fireAtWallMs, earliestAtWallMs),
     });
   }
   return systemAlarms;
@@ -117,6 +125,8 @@ export function buildNotificationRequests(
     .flatMap(buildRepeatRequests)
     .sort((a, b) => a.fireDate.getTime() - b.fireDate.getTime());
   return [...firstRequests, ...repeatRequests]
-    .filter(({ fireDate }) => fireDate.getTime() > schedule.clockAnchor.wallMs)
+    .filter(
+      ({ fireDate }) => fireDate.getTime() > schedule.clockAnchor.wallMs - DELIVERY_LATENCY_MS,
+    )
     .slice(0, MAX_PENDING_REQUESTS);
 }

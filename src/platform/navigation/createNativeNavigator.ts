@@ -1,10 +1,11 @@
 import { BackHandler } from 'react-native';
 import { type Layout, Navigation } from 'react-native-navigation';
-import { SCREENS, TABS } from '../../app/screens';
+import { SCREENS } from '../../app/screens';
 import type { Core } from '../../core/Core';
 import type { Navigator, RouteName } from '../../core/Navigator';
 import { throttleTaps } from '../../core/throttleTaps';
 import { PRESENTATION_OPTIONS } from './navigationOptions';
+import { getTabIndex, type ScreenTracker } from './ScreenTracker';
 
 export function buildScreenLayout(routeName: RouteName, params: object): Layout {
   const options = PRESENTATION_OPTIONS[SCREENS[routeName].presentation];
@@ -14,6 +15,7 @@ export function buildScreenLayout(routeName: RouteName, params: object): Layout 
 /** Commands are never awaited: on iOS 26 the promises of `push` and `pop` may not resolve. */
 export function createNativeNavigator(
   core: Core,
+  tracker: ScreenTracker,
   componentId: string,
   ownRouteName: RouteName,
 ): Navigator {
@@ -24,7 +26,8 @@ export function createNativeNavigator(
     const { presentation } = SCREENS[routeName];
     const screen = buildScreenLayout(routeName, params);
     if (presentation === 'tab') {
-      const currentTabIndex = TABS.findIndex((tab) => tab.routeName === routeName);
+      const currentTabIndex = getTabIndex(routeName);
+      tracker.selectedTabIndex.set(currentTabIndex);
       Navigation.mergeOptions(componentId, { bottomTabs: { currentTabIndex } });
     } else if (presentation === 'push') {
       Navigation.push(componentId, screen).catch(logFailure);

@@ -6,34 +6,17 @@ import type { Platform } from '../../app/Platform';
 import { ScreenRoot } from '../../app/ScreenRoot';
 import { SCREENS, TABS } from '../../app/screens';
 import type { RouteName } from '../../core/Navigator';
-import { createStore, type ReadableStore, useStore } from '../../core/Store';
+import { useStore } from '../../core/Store';
 import { buildScreenLayout, createNativeNavigator } from './createNativeNavigator';
 import { DEFAULT_OPTIONS } from './navigationOptions';
+import { createScreenTracker, type ScreenTracker } from './ScreenTracker';
 
-/** The ids of the screens that have appeared and not disappeared, topmost last. */
-function trackVisibleScreens(): ReadableStore<string[]> {
-  const visibleIds = createStore<string[]>([]);
-  const getOtherIds = (componentId: string) => visibleIds.get().filter((id) => id !== componentId);
-  const events = Navigation.events();
-  events.registerComponentDidAppearListener(({ componentId }) =>
-    visibleIds.set([...getOtherIds(componentId), componentId]),
-  );
-  events.registerComponentDidDisappearListener(({ componentId }) =>
-    visibleIds.set(getOtherIds(componentId)),
-  );
-  return visibleIds;
-}
-
-function registerScreen(
-  routeName: RouteName,
-  services: Services,
-  visibleScreens: ReadableStore<string[]>,
-): void {
+function registerScreen(routeName: RouteName, services: Services, tracker: ScreenTracker): void {
   function NativeScreen({ componentId, params }: { componentId: string; params: object }) {
     const [navigator] = useState(() =>
-      createNativeNavigator(services.core, componentId, routeName),
+      createNativeNavigator(services.core, tracker, componentId, routeName),
     );
-    const visibleIds = useStore(visibleScreens);
+    const visibleIds = useStore(tracker.visibleIds);
     return (
       <SafeAreaProvider>
         <ScreenRoot
@@ -53,9 +36,9 @@ function registerScreen(
 export function startApp(platform: Platform): void {
   // The services start at once, because a notification action launches iOS apps without a screen.
   const services = createServices(platform);
-  const visibleScreens = trackVisibleScreens();
+  const tracker = createScreenTracker();
   for (const routeName of Object.keys(SCREENS) as RouteName[])
-    registerScreen(routeName, services, visibleScreens);
+    registerScreen(routeName, services, tracker);
 
   // Android calls this listener again for each new activity.
   Navigation.events().registerAppLaunchedListener(() => {
@@ -65,6 +48,7 @@ export function startApp(platform: Platform): void {
         options: { bottomTab: { text: title, icon, testID: `tab-${routeName}` } },
       },
     }));
+    tracker.selectedTabIndex.set(0);
     Navigation.setDefaultOptions(DEFAULT_OPTIONS);
     Navigation.setRoot({ root: { bottomTabs: { children } } }).catch((cause: unknown) =>
       platform.logError('setRoot failed', cause),

@@ -37,6 +37,15 @@ describe('the iOS scheduler', () => {
     expect(app.listScheduledAlarms()[0]).toEqual(['Flip Steak', 241]);
   });
 
+  it('keeps a due request that iOS has not delivered yet', async () => {
+    await app.startFood('steak');
+    const schedule = app.alarmSystem.getSchedule();
+    const { timerMs, wallMs } = schedule.clockAnchor;
+    const clockAnchor = { timerMs: timerMs + 240_020, wallMs: wallMs + 240_020 };
+    await app.alarmSystem.createScheduler().setSchedule({ ...schedule, clockAnchor }, {});
+    expect(app.listScheduledAlarms()[0]).toEqual(['Flip Steak', 240]);
+  });
+
   it('repeats an alarm for 2 minutes', async () => {
     await app.startFood('steak');
     const flipAlarms = app.listScheduledAlarms().filter(([title]) => title === 'Flip Steak');
@@ -73,8 +82,19 @@ describe('the iOS scheduler', () => {
       expect(listSystemAlarmTitles()).toEqual([]);
     });
 
-    it('schedules at most one per minute', async () => {
+    it('defers an AlarmKit alarm that follows another within a minute', async () => {
       await app.advanceSeconds(20);
+      await app.startFood('ribeye');
+      await app.setAppState('background');
+      const [first, second] = app.alarmSystem.getSchedule().systemAlarms;
+      expect(second).toMatchObject({
+        title: 'Flip Ribeye',
+        fireAtWallMs: first.fireAtWallMs + 60_000,
+      });
+    });
+
+    it('shares one AlarmKit alarm between events within 10 s', async () => {
+      await app.advanceSeconds(10);
       await app.startFood('ribeye');
       await app.setAppState('background');
       expect(listSystemAlarmTitles()).toEqual(['Flip Steak', 'Check Steak', 'Steak is overdone']);
