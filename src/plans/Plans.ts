@@ -63,7 +63,6 @@ export function createPlans({ core, settings, catalog, grill }: Dependencies) {
     if (message !== undefined || grill.items.requireFreeSlot() === null) return false;
     storage.runTransaction(() => {
       endRun();
-      reminders.dismissReminders(plan);
       runner.startRun(createPlanRun(plan, steps, core.clock.getNowMs()));
     });
     return true;

@@ -26,14 +26,24 @@ describe('with an eat-at time of 19:00', () => {
   beforeEach(() => app.runPlan(STEPS, { mode: 'together', eatAt: '19:00' }));
 
   it('schedules an alarm for each step', () => {
-    expect(app.listAlarmTimes()).toEqual([
+    expect(listPutOnAlarms()).toEqual([
       '18:40 Put Sausages on',
       '18:47 Put Steak on',
       '18:55 Put Shrimp on',
     ]);
   });
 
+  it('keeps only the "Light the grill" reminder while it waits for the first step', () => {
+    expect(app.listAlarmTimes(/Light|Start/)).toEqual(['18:25 Light the grill']);
+  });
+
+  it('cancels "Light the grill" when the first step goes on', async () => {
+    await putOnAt('18:00');
+    expect(app.listAlarmTimes(/Light/)).toEqual([]);
+  });
+
   it('presents each alarm in the background', async () => {
+    await app.advanceTo('18:30');
     await app.setAppState('background');
     await app.advanceTo('18:56');
     expect(app.listPresentedAlarms()).toEqual([

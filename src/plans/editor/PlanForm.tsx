@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -9,7 +10,7 @@ import { FieldError } from '../../ui/FieldError';
 import { layout } from '../../ui/layout';
 import { RadioGroup } from '../../ui/RadioGroup';
 import { TextField } from '../../ui/TextField';
-import { MODE_NAMES, type Plan, planModeSchema } from '../Plan';
+import { MAX_STEP_COUNT, MODE_NAMES, type Plan, planModeSchema } from '../Plan';
 import { usePlans } from '../Plans';
 import { computeDurationMs } from '../schedule/computeSchedule';
 import { useEatAtMs } from '../schedule/useEatAtMs';
@@ -24,7 +25,7 @@ const MODE_OPTIONS = planModeSchema.options.map((value) => ({ value, label: MODE
 export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () => void }) {
   const { clock, device } = useCore();
   const { editor, stepResolver } = usePlans();
-  const { closeScreen } = useNavigator();
+  const { openScreen, closeScreen } = useNavigator();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
   const steps = useStore(stepResolver)(draft.steps);
@@ -32,6 +33,11 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
   const eatAtMs = useEatAtMs(draft);
   // After the first attempt to save, the messages follow each edit.
   const errors = saveResult === null ? {} : validatePlan(draft, steps, clock.getWallMs());
+
+  function addStep(): void {
+    Keyboard.dismiss();
+    openScreen('planStep', {});
+  }
 
   function saveDraft(): void {
     const result = editor.savePlan(draft);
@@ -86,7 +92,17 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
         {saveResult?.type === 'write_failed' && (
           <FieldError message="The plan couldn’t be saved. Free some storage and try again." />
         )}
-        <Button label="Save" onPress={saveDraft} />
+        <View style={layout.row}>
+          <Button
+            label="Add step"
+            variant="secondary"
+            icon={Plus}
+            isDisabled={steps.length >= MAX_STEP_COUNT}
+            onPress={addStep}
+            style={styles.button}
+          />
+          <Button label="Save" onPress={saveDraft} style={styles.button} />
+        </View>
       </View>
     </>
   );
@@ -95,4 +111,5 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
 const styles = StyleSheet.create({
   content: { gap: 12, paddingHorizontal: 16, paddingBottom: 4 },
   actions: { flexDirection: 'column' },
+  button: { flexGrow: 1, minWidth: '38%' },
 });

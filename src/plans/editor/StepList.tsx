@@ -1,14 +1,13 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { FoodImage } from '../../catalog/FoodImage';
 import { useCore } from '../../core/Core';
-import { useNavigator } from '../../core/ScreenContext';
-import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/FieldError';
 import { formatCount } from '../../ui/formatCount';
 import { joinDetails } from '../../ui/joinDetails';
+import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MAX_STEP_COUNT, type PlanMode } from '../Plan';
 import { usePlans } from '../Plans';
@@ -23,6 +22,23 @@ const EMPTY_HINTS: Record<PlanMode, string> = {
   sequential: 'Add each food in the order you’ll grill it.',
   together: 'Add each food. We’ll time them to be ready together.',
 };
+
+const SAMPLE_ART_IDS = ['sausages', 'steak', 'corn'];
+
+function EmptySteps({ mode }: { mode: PlanMode }) {
+  return (
+    <View style={[layout.centered, styles.empty]}>
+      <View style={layout.row}>
+        {SAMPLE_ART_IDS.map((artId) => (
+          <FoodImage key={artId} artId={artId} appearance="raw" width={76} />
+        ))}
+      </View>
+      <Text maxScale={1.5} color="textSecondary" isCentered>
+        {EMPTY_HINTS[mode]}
+      </Text>
+    </View>
+  );
+}
 
 function Hint({ children }: { children: string }) {
   return (
@@ -46,18 +62,11 @@ interface Props {
 export function StepList({ mode, steps, startAtMs, error, scrollRef }: Props) {
   const { device } = useCore();
   const { moveStep } = usePlans().editor;
-  const { openScreen } = useNavigator();
   const appearanceCount = useAppearanceCount();
   const { entries, dinnerAtMs } = computeSchedule(mode, steps);
   const durationMs = computeDurationMs(mode, steps);
   const spareMs = durationMs - dinnerAtMs;
-  const isFull = steps.length >= MAX_STEP_COUNT;
   const summary = joinDetails(formatCount(steps.length, 'step'), formatMinutes(durationMs));
-
-  function addStep(): void {
-    Keyboard.dismiss();
-    openScreen('planStep', {});
-  }
 
   return (
     <>
@@ -68,7 +77,7 @@ export function StepList({ mode, steps, startAtMs, error, scrollRef }: Props) {
           </View>
         )}
         {steps.length === 0 ? (
-          <Hint>{EMPTY_HINTS[mode]}</Hint>
+          <EmptySteps mode={mode} />
         ) : (
           <Sortable.Grid
             // On iOS the drag gestures can stop working after the screen is re-attached.
@@ -96,15 +105,10 @@ export function StepList({ mode, steps, startAtMs, error, scrollRef }: Props) {
             onDragEnd={({ fromIndex, toIndex }) => moveStep(fromIndex, toIndex)}
           />
         )}
-        <Button
-          label="Add step"
-          variant="plain"
-          icon={Plus}
-          isDisabled={isFull}
-          onPress={addStep}
-        />
       </TimelineCard>
-      {isFull && <Hint>{`A plan holds up to ${MAX_STEP_COUNT} steps.`}</Hint>}
+      {steps.length >= MAX_STEP_COUNT && (
+        <Hint>{`A plan holds up to ${MAX_STEP_COUNT} steps.`}</Hint>
+      )}
       {spareMs > 0 && (
         <Hint>{`Food rests while the next step cooks, so you’ll have ${formatMinutes(spareMs)} to spare.`}</Hint>
       )}
@@ -113,5 +117,6 @@ export function StepList({ mode, steps, startAtMs, error, scrollRef }: Props) {
 }
 
 const styles = StyleSheet.create({
+  empty: { gap: 12, padding: 16, paddingBottom: 32 },
   message: { paddingHorizontal: 16, paddingBottom: 8 },
 });

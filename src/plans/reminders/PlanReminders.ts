@@ -21,9 +21,8 @@ import {
   buildReminderContent,
   buildReminders,
   getReminderId,
+  getSupersededKinds,
   type Reminder,
-  REMINDER_KINDS,
-  type ReminderKind,
 } from './Reminder';
 
 /** A reminder enters the next-action bar this long before it is due. */
@@ -65,10 +64,10 @@ export function createPlanReminders(dependencies: Dependencies) {
         .filter(({ expiresAtWallMs }) => expiresAtWallMs > clock.getWallMs()),
   );
 
-  function isActive({ id, plan, eatAtWallMs }: Reminder): boolean {
+  function isActive({ id, kind, plan, eatAtWallMs }: Reminder): boolean {
     const run = runner.get();
-    const isPlanRunning = run?.state === 'running' && run.planId === plan.id;
-    return !isPlanRunning && dismissals.findRow(id)?.eatAtWallMs !== eatAtWallMs;
+    const isSuperseded = run?.planId === plan.id && getSupersededKinds(run).includes(kind);
+    return !isSuperseded && dismissals.findRow(id)?.eatAtWallMs !== eatAtWallMs;
   }
 
   const activeReminders = deriveStore([upcomingReminders, dismissals, runner], () =>
@@ -88,13 +87,21 @@ export function createPlanReminders(dependencies: Dependencies) {
     );
   }
 
-  function dismissReminder({ id, eatAtWallMs }: Plan, kind: ReminderKind): void {
-    if (eatAtWallMs !== null) dismissals.putRow({ id: getReminderId(id, kind), eatAtWallMs });
+  function dismissReminder({ id, eatAtWallMs }: Pick<Reminder, 'id' | 'eatAtWallMs'>): void {
+    if (dismissals.findRow(id)?.eatAtWallMs !== eatAtWallMs) dismissals.putRow({ id, eatAtWallMs });
   }
 
-  function confirmReminder({ plan, kind }: Reminder): void {
-    if (kind === 'start_plan') return onStartRequested(plan);
-    dismissReminder(plan, kind);
+  /** Keeps the reminders from returning when a run finishes ahead of them. */
+  function dismissSupersededReminders(): void {
+    const run = runner.get();
+    if (!run || run.eatAtWallMs === null) return;
+    for (const kind of getSupersededKinds(run))
+      dismissReminder({ id: getReminderId(run.planId, kind), eatAtWallMs: run.eatAtWallMs });
+  }
+
+  function confirmReminder(reminder: Reminder): void {
+    if (reminder.kind === 'start_plan') return onStartRequested(reminder.plan);
+    dismissReminder(reminder);
     const isGrillLit = grill.preheat.isActive.get() || grill.items.get().some(isRunning);
     if (!isGrillLit) grill.preheat.startPreheat();
   }
@@ -125,9 +132,10 @@ export function createPlanReminders(dependencies: Dependencies) {
   // Starting the preheat from the empty grate also means that the grill is lit.
   grill.preheat.isActive.subscribe(() => {
     if (!grill.preheat.isActive.get()) return;
-    for (const { plan, kind } of getNearReminders())
-      if (kind === 'light_grill') dismissReminder(plan, kind);
+    for (const reminder of getNearReminders())
+      if (reminder.kind === 'light_grill') dismissReminder(reminder);
   });
+  runner.subscribe(dismissSupersededReminders);
   for (const { id, eatAtWallMs } of dismissals.get())
     if (eatAtWallMs <= clock.getWallMs()) dismissals.deleteRow(id);
   upcomingReminders.subscribe(scheduleNextDeadline);
@@ -136,9 +144,6 @@ export function createPlanReminders(dependencies: Dependencies) {
   return {
     alarmSource,
     eventSource,
-    dismissReminders(plan: Plan): void {
-      for (const kind of REMINDER_KINDS) dismissReminder(plan, kind);
-    },
     restoreFutureReminders(planId: string): void {
       for (const { id, plan, dueAtWallMs } of upcomingReminders.get())
         if (plan.id === planId && dueAtWallMs > clock.getWallMs()) dismissals.deleteRow(id);

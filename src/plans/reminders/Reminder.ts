@@ -1,8 +1,9 @@
 import type { AlarmContent } from '../../alarms/Alarm';
 import type { Plan } from '../Plan';
+import { isPending, type PlanRun } from '../run/PlanRun';
 
-export const REMINDER_KINDS = ['light_grill', 'start_plan'] as const;
-export type ReminderKind = (typeof REMINDER_KINDS)[number];
+const REMINDER_KINDS = ['light_grill', 'start_plan'] as const;
+type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 const TITLES: Record<ReminderKind, string> = {
   light_grill: 'Light the grill',
@@ -38,6 +39,12 @@ export function buildReminders(plan: Plan, durationMs: number, preheatMs: number
     eatAtWallMs,
     ...intervals[kind],
   })).filter(({ dueAtWallMs }) => dueAtWallMs > plan.updatedAtWallMs);
+}
+
+/** The reminders that `run` makes unnecessary. Until food goes on, the grill may still be unlit. */
+export function getSupersededKinds(run: PlanRun): readonly ReminderKind[] {
+  if (run.state !== 'running') return [];
+  return run.steps.every(isPending) ? ['start_plan'] : REMINDER_KINDS;
 }
 
 export function buildReminderContent(kind: ReminderKind, body: string): AlarmContent {

@@ -9,22 +9,23 @@ import { useGrill } from '../../grill/Grill';
 import type { GrillItem } from '../../grill/GrillItem';
 import { Button, type ButtonVariant } from '../../ui/Button';
 import { layout } from '../../ui/layout';
+import type { PlanMode } from '../Plan';
 import { usePlans } from '../Plans';
 
 const TAKE_OFF_VARIANTS: Partial<Record<GrillItem['state'], ButtonVariant>> = {
-  cooking: 'primary',
   ready: 'ready',
   overdone: 'danger',
 };
 
 interface Props {
+  mode: PlanMode;
   /** The item in focus, or undefined when the next action is to put food on. */
   item: GrillItem | undefined;
   event: QueuedEvent | undefined;
   performAction: (action: () => void) => void;
 }
 
-export function RunActions({ item, event, performAction }: Props) {
+export function RunActions({ mode, item, event, performAction }: Props) {
   const { items } = useGrill();
   const { runner } = usePlans();
 
@@ -40,6 +41,8 @@ export function RunActions({ item, event, performAction }: Props) {
     );
   }
 
+  // In a `together` run, a prominent button would invite taking food off too early.
+  const isMainAction = mode === 'sequential' && item.state === 'cooking';
   const bindAction = (action: (itemId: string) => void) => () =>
     performAction(() => action(item.id));
 
@@ -73,7 +76,7 @@ export function RunActions({ item, event, performAction }: Props) {
       <Button
         label="Took it off"
         icon={Check}
-        variant={TAKE_OFF_VARIANTS[item.state] ?? 'secondary'}
+        variant={TAKE_OFF_VARIANTS[item.state] ?? (isMainAction ? 'primary' : 'secondary')}
         onPress={bindAction(items.takeOffItem)}
       />
     </>

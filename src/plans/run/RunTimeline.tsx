@@ -54,7 +54,7 @@ function TimelineRow({ entry, item, schedule, elapsedFraction }: RowProps) {
     <View accessible testID="timeline-step" style={[layout.row, styles.row]}>
       <FoodImage
         artId={catalog.getFood(step.foodId).artId}
-        appearance={isPending(step) ? 'raw' : 'cooked'}
+        appearance={isPending(step) || item?.flips === 0 ? 'raw' : 'cooked'}
         width={48}
       />
       <View style={styles.details}>

@@ -64,7 +64,7 @@ export function RunningPlan({ run, performAction }: Props) {
           </ScrollView>
           <View style={[layout.actionRow, styles.actions]}>
             <OtherAlerts shownEvent={event} />
-            <RunActions item={item} event={event} performAction={performAction} />
+            <RunActions mode={run.mode} item={item} event={event} performAction={performAction} />
           </View>
         </View>
       </View>

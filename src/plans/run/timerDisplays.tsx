@@ -18,6 +18,7 @@ import type { ColorName } from '../../ui/theme';
 import { TickingString } from '../../ui/TickingString';
 import { joinNames } from '../joinNames';
 import { useFormatTime } from '../schedule/useFormatTime';
+import { formatMinutes } from '../schedule/wallTime';
 import { getNextSteps, type PlanRun } from './PlanRun';
 
 /** Longer titles use a smaller font. */
@@ -27,7 +28,7 @@ interface Props {
   title: string;
   formatTime: (nowMs: number) => string;
   formatCaption: (nowMs: number) => string;
-  dueColor: ColorName | undefined;
+  dueColor?: ColorName;
 }
 
 function TimerDisplay({ title, formatTime, formatCaption, dueColor }: Props) {
@@ -102,18 +103,22 @@ export function PutOnTimerDisplay({ run, event }: { run: PlanRun; event?: Queued
   const dueAtMs = event?.dueAtMs ?? 0;
   const isDistant = useTick((nowMs) => dueAtMs - nowMs >= HOUR_MS);
   const formatTimeOfDay = useFormatTime();
-  const waitingCaption = isDistant ? 'is when it goes on' : 'until it goes on';
 
-  function formatTime(nowMs: number): string {
-    if (!event) return 'Now';
-    return isDistant ? formatTimeOfDay(dueAtMs) : formatEventTime(event, nowMs);
+  if (isDistant) {
+    return (
+      <TimerDisplay
+        title={`Put ${names} on at`}
+        formatTime={() => formatTimeOfDay(dueAtMs)}
+        formatCaption={(nowMs) => `We’ll ring in ${formatMinutes(dueAtMs - nowMs)}`}
+      />
+    );
   }
 
   return (
     <TimerDisplay
       title={isDue ? `Put ${names} on` : `Next: ${names}`}
-      formatTime={formatTime}
-      formatCaption={() => (isDue ? 'its timer starts when you confirm' : waitingCaption)}
+      formatTime={(nowMs) => (event ? formatEventTime(event, nowMs) : 'Now')}
+      formatCaption={() => (isDue ? 'the timer starts when you confirm' : 'until it goes on')}
       dueColor={isDue ? 'accent' : undefined}
     />
   );
