@@ -46,7 +46,7 @@ describe('PacksScreen', () => {
     const { navigator, tapButton } = await openPacks();
     fireEvent.press(screen.getByRole('radio', { name: /^Vegetarian pack/ }));
 
-    await tapButton('Buy · $2.99');
+    await tapButton('Buy for $2.99');
 
     expect(screen.getByRole('radio', { name: 'Vegetarian pack, Owned' })).toBeChecked();
     expect(navigator.closeScreen).not.toHaveBeenCalled();

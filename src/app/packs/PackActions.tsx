@@ -41,6 +41,7 @@ export function PackActions({ pack }: { pack: PackWithStatus }) {
   const packs = usePacks();
   const price = useStore(packs.prices)[pack.id];
   const activeRequest = useStore(packs.activeRequest);
+  const buyLabel = price === undefined ? 'Buy' : `Buy for ${price}`;
   // A pending pack keeps its button, because StoreKit never reports a declined request.
   const isPending = pack.status === 'pending';
 
@@ -66,7 +67,7 @@ export function PackActions({ pack }: { pack: PackWithStatus }) {
           </View>
         ) : (
           <Button
-            label={isPending ? 'Ask again' : joinDetails('Buy', price)}
+            label={isPending ? 'Ask again' : buyLabel}
             variant={isPending ? 'secondary' : 'primary'}
             isLoading={activeRequest === 'purchase'}
             isDisabled={activeRequest !== null}

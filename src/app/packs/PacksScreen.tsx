@@ -9,6 +9,7 @@ import { layout } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/typography';
 import { useIsTwoColumn } from '../../ui/useIsTwoColumn';
 import { PackActions } from './PackActions';
 import { PackGrate } from './PackGrate';
@@ -19,6 +20,7 @@ export function PacksScreen({ packId }: RouteParams['packs']) {
   const { closeScreen } = useNavigator();
   const isFocused = useIsFocused();
   const isTwoColumn = useIsTwoColumn();
+  const isLargeText = useIsLargeText();
   const packs = useStore(paidPacks);
   const defaultPack = packs.find(({ status }) => status !== 'owned') ?? PAID_PACKS[0];
   const [selectedPackId, setSelectedPackId] = useState(packId ?? defaultPack.id);
@@ -35,9 +37,11 @@ export function PacksScreen({ packId }: RouteParams['packs']) {
 
   return (
     <Screen isFullWidth={isTwoColumn}>
-      <ScreenHeader title={isSinglePack ? 'Unlock pack' : 'Food packs'} onBack={closeScreen} />
       <View style={[layout.fill, isTwoColumn && styles.columns]}>
-        {isTwoColumn && <PackGrate packId={pack.id} />}
+        <View style={isTwoColumn && layout.fill}>
+          <ScreenHeader title={isSinglePack ? 'Unlock pack' : 'Food packs'} onBack={closeScreen} />
+          {isTwoColumn && <PackGrate packId={pack.id} />}
+        </View>
         <View style={isTwoColumn ? styles.sidebar : layout.fill}>
           <ScrollView
             tabIndex={0}
@@ -47,7 +51,7 @@ export function PacksScreen({ packId }: RouteParams['packs']) {
             {!isSinglePack && (
               <PackSelector packs={packs} selectedPackId={pack.id} onSelect={setSelectedPackId} />
             )}
-            {!isTwoColumn && <PackGrate packId={pack.id} />}
+            {!isTwoColumn && <PackGrate packId={pack.id} minHeight={isLargeText ? 420 : 240} />}
             <View style={styles.summary}>
               <Text role="heading" variant="title">
                 {pack.name}

@@ -96,7 +96,7 @@ function AlarmSection() {
       <SwitchRow
         icon={Speech}
         label="Spoken alerts"
-        description="Says what to do while the app is open"
+        description="While the app is open"
         setting={settings.shouldSpeakAlerts}
       />
       {alarms.canRingInSilentMode && (

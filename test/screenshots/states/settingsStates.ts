@@ -1,3 +1,4 @@
+import { runPlan, SUPPER } from '../../plans/planPages';
 import type { ScreenStates } from '../ScreenState';
 
 function buildSettingsState(prepare?, query = {}) {
@@ -48,6 +49,14 @@ export const settingsStates: ScreenStates = {
   'settings-notifications-inexact': buildSettingsState(scrollToText('Notifications'), {
     notifications: 'inexact',
   }),
+  'settings-delete-plans': {
+    async prepare(app) {
+      await runPlan(app, SUPPER);
+      await app.tapButton('Back');
+      await app.selectTab('Settings');
+      await app.tapButton('Delete all plans');
+    },
+  },
   about: buildNestedState('About'),
   'about-food-safety': buildNestedState('About', scrollToText('Sausage')),
   'about-license': buildNestedState('About', async (app) => {

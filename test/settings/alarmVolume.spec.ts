@@ -1,0 +1,14 @@
+import { expect } from '@playwright/test';
+import { test } from '../support/PreviewPage';
+
+test('the alarm volume survives a restart', async ({ app }) => {
+  await app.openApp();
+  await app.selectTab('Settings');
+  await app.screen.getByRole('slider', { name: 'Alarm volume' }).click();
+  await app.getText('50%').waitFor();
+
+  await app.openApp();
+  await app.selectTab('Settings');
+
+  await expect(app.getText('50%')).toBeVisible();
+});
