@@ -4,7 +4,7 @@ import { BLACK_PEPPER, SALT_FLAKES } from './toolkit/textures';
 
 export function drawBurger(pickColor: PickColor): FoodLayer[] {
   const patty = drawPatty({
-    color: pickColor('#d24f55', '#a05e36'),
+    color: pickColor('#d24f55', '#9e5429'),
     leanColor: pickColor('#ad2a36', '#743818'),
     fatColor: pickColor('#f7cfc4', '#c68a4c'),
     seasoning: BLACK_PEPPER + SALT_FLAKES,

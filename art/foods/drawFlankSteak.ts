@@ -16,7 +16,7 @@ export function drawFlankSteak(pickColor: PickColor): FoodLayer[] {
   const transform = 'rotate(-8 300 225)';
   const slices = createList(3, (index) => ({
     outline: SLICE_OUTLINE,
-    color: pickColor('#c63a42', '#c44c42'),
+    color: pickColor('#c63a42', '#bc4034'),
     markup:
       paintMarbling(pickColor('#f0b4ac', '#eca490'), 10, 0.5) +
       strokePath(SLICE_OUTLINE, pickColor('#b42c36', '#b88060'), 28, { blur: 6 }) +
@@ -29,7 +29,7 @@ export function drawFlankSteak(pickColor: PickColor): FoodLayer[] {
     ...slices,
     {
       outline: SLAB,
-      color: pickColor('#b02832', '#9e522a'),
+      color: pickColor('#b02832', '#984a22'),
       markup:
         fillPath(fibres, pickColor('#74121e', '#5e2a12'), { opacity: 0.5 }) +
         fillPath(fat, pickColor('#eeb8b0', '#c88a4c'), { opacity: 0.6 }) +

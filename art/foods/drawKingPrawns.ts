@@ -6,7 +6,7 @@ import { carveGroove, fillPath, strokePath } from './toolkit/paint';
 import { repeatSvg, traceEllipse, traceLeaf } from './toolkit/paths';
 
 const ABDOMEN = createTube('-40,-26 50,-40 130,-16 172,42 160,92', [48, 48, 41, 30, 16]);
-const HEAD = 'M-22-78C-80-78-130-58-168-42L-236-50L-176-20C-160 8-100 30-22 24Q2-26-22-78Z';
+const HEAD = 'M-22-78Q2-26-22 24C-100 30-160 8-176-20L-236-50L-168-42C-130-58-80-78-22-78Z';
 const ANTENNAE = ['-170,-20 -236,4 -218,62 -110,92 10,84', '-170,-26 -250,-22 -262,40 -200,96'];
 const TRANSFORMS = ['translate(290 100) rotate(-6)', 'translate(350 298) rotate(-6)'];
 

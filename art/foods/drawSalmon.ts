@@ -23,7 +23,7 @@ export function drawSalmon(pickColor: PickColor): FoodLayer[] {
     },
     {
       outline: OUTLINE,
-      color: pickColor('#fa7238', '#f79458'),
+      color: pickColor('#fa7238', '#f68642'),
       markup:
         strokePath('M30 194L570 196', pickColor('#e4502c', '#e0703c'), 30, {
           opacity: 0.7,

@@ -22,7 +22,7 @@ export function drawTuna(pickColor: PickColor): FoodLayer[] {
   const slices = ['translate(488 282) rotate(-38)', 'translate(380 326) rotate(-24)'].map(
     (transform) => ({
       outline: SLICE_OUTLINE,
-      color: pickColor('#cc3444', '#c03440'),
+      color: pickColor('#cc3444', '#b42830'),
       markup:
         strokePath(
           repeatSvg(6, (index) => traceEllipse([-60, 80], 50 + index * 26)),
@@ -39,7 +39,7 @@ export function drawTuna(pickColor: PickColor): FoodLayer[] {
   return [
     {
       outline: OUTLINE,
-      color: pickColor('#bc2c3c', '#c89c74'),
+      color: pickColor('#bc2c3c', '#c29264'),
       markup:
         fillPath(traceEllipse([460, 210], 80, 70), pickColor('#801824', '#9a7050'), { blur: 24 }) +
         strokePath(muscleBands, pickColor('#e8848a', '#ead0ac'), 3.5, {

@@ -22,7 +22,7 @@ const CRUST_CHANNELS = [
   { linear: 1.95, quadratic: 0, minimum: 0.035 },
 ];
 const ASH_COLOR = [0.84, 0.81, 0.77];
-const SCORCH_TINT = [0.21, 0.15, 0.15];
+const SCORCH_TINT = [0.17, 0.13, 0.13];
 /** Gamma below 1, which keeps brown food brighter than the coal bed. */
 const COOKED_GAMMA = 0.87;
 const CRACK_CELL_SIZE = 54;

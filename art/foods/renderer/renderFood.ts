@@ -59,6 +59,6 @@ export async function renderFood(drawFood: DrawFood) {
     state,
     image: sharp(canvas.readPixels(), { raw: { width, height, channels: 4 } })
       .resize(IMAGE_WIDTH, IMAGE_HEIGHT)
-      .webp({ quality: 70, alphaQuality: 70, smartSubsample: true }),
+      .webp({ quality: 67, alphaQuality: 72, effort: 5, smartSubsample: true }),
   }));
 }

@@ -28,7 +28,7 @@ export interface Sear {
 
 /** One solid piece of a food, drawn as flat SVG on a canvas of roughly 600 × 450 units. */
 export interface FoodLayer {
-  /** SVG path data. It clips `markup` and `relief`. */
+  /** SVG path data that clips `markup` and `relief`. Subpaths of opposite winding cut holes. */
   outline: string;
   color: string;
   material: Material;

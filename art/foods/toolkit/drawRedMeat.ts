@@ -20,7 +20,7 @@ export function drawRedMeat(
   const fatColor = pickColor('#f7e2cc', '#e9b674');
   return {
     outline,
-    color: pickColor('#ba2c33', '#a5562b'),
+    color: pickColor('#ba2c33', '#9e4c22'),
     markup:
       strokePath(outline + seams, pickColor('#861622', '#7c3416'), 30, { opacity: 0.6, blur: 12 }) +
       paintMarbling(pickColor('#f8d6ca', '#cf9050'), 55, marbling) +
