@@ -31,7 +31,7 @@ const flicker = {
 
 const Enamel = memo(function Enamel({ itemCount }: { itemCount: number }) {
   const shouldAnimate = useShouldAnimate();
-  const glowOpacity = 0.55 + (0.35 * itemCount) / SLOT_COUNT;
+  const glowOpacity = 0.5 + (0.3 * itemCount) / SLOT_COUNT;
   return (
     <View aria-hidden style={[layout.decorativeLayer, styles.enamel]}>
       <Image source={lidImage} fadeDuration={0} style={styles.lidImage} />
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   interior: { position: 'absolute', inset: RIM_GAP },
   enamel: { overflow: 'hidden', ...getCornerRadii(RIM_WIDTH + RIM_GAP) },
   lidImage: { width: '100%', height: '100%' },
-  glow: { position: 'absolute', top: '42%', left: '-35%', width: '170%', height: '130%' },
+  glow: { position: 'absolute', top: '56%', left: '-35%', width: '170%', height: '104%' },
   recess: {
     borderWidth: 1,
     borderColor: colors.border,

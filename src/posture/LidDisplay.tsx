@@ -69,7 +69,7 @@ export function LidDisplay({ isWide }: { isWide: boolean }) {
       {isWide && (
         <View style={styles.column}>
           {followingEvent ?? (
-            <Note title="Hottest food" message="The green mark is its target inside." />
+            <Note title="Hottest food" message="The dial estimates how hot it is inside." />
           )}
         </View>
       )}
@@ -78,6 +78,12 @@ export function LidDisplay({ isWide }: { isWide: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 12, padding: 4 },
+  column: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: 12,
+    paddingHorizontal: 6,
+  },
   eyebrow: { letterSpacing: 1, opacity: 0.8 },
 });

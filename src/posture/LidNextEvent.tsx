@@ -13,11 +13,12 @@ import { Text } from '../ui/Text';
 import { sizes } from '../ui/theme';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import { ConfirmButton } from './ConfirmButton';
+import { fitTitleSize } from './fitTitleSize';
 import type { EventBatch } from './groupEvents';
 import { Headline } from './Headline';
 
-/** Longer titles use a smaller font. */
-const MAX_SHORT_TITLE_LENGTH = 24;
+const MIN_TITLE_SIZE = 20;
+const MAX_TITLE_SIZE = 30;
 
 /** The lid's form of the next-action bar: a countdown, and a button once the event is due. */
 export function LidNextEvent({ batch }: { batch: EventBatch }) {
@@ -37,7 +38,7 @@ export function LidNextEvent({ batch }: { batch: EventBatch }) {
       >
         <Text
           variant="heading"
-          size={title.length > MAX_SHORT_TITLE_LENGTH ? 20 : 27}
+          size={fitTitleSize(title, size?.width ?? 0, MIN_TITLE_SIZE, MAX_TITLE_SIZE)}
           maxScale={1.1}
           color={EVENT_APPEARANCES[event.kind].color}
           isCentered
@@ -70,5 +71,5 @@ export function LidNextEvent({ batch }: { batch: EventBatch }) {
 const styles = StyleSheet.create({
   event: { flexShrink: 1, gap: 4 },
   summary: { flexGrow: 0 },
-  summaryContent: { alignItems: 'center', gap: 6, paddingBottom: 8, overflow: 'hidden' },
+  summaryContent: { alignItems: 'center', gap: 8, paddingBottom: 8, overflow: 'hidden' },
 });

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { clamp } from '../../core/clamp';
 import { useNavigator } from '../../core/ScreenContext';
 import { EVENT_APPEARANCES, joinSubjects } from '../../grill/events/eventAppearances';
 import { isActionable } from '../../grill/events/EventQueue';
@@ -8,14 +7,13 @@ import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useLayoutSize } from '../../ui/useLayoutSize';
+import { fitTitleSize } from '../fitTitleSize';
 import type { EventBatch } from '../groupEvents';
 import { AlarmButtons } from './AlarmButtons';
 import { useDistanceLayout } from './useDistanceLayout';
 
 const HEADER_HEIGHT = 66;
 const MAX_TITLE_SIZE = 54;
-/** Slightly more than the display font's mean advance in mixed-case text. */
-const MEAN_ADVANCE_EM = 0.43;
 
 function Title({ batch, width }: { batch: EventBatch; width: number }) {
   const { isLandscape, scale } = useDistanceLayout();
@@ -24,9 +22,9 @@ function Title({ batch, width }: { batch: EventBatch; width: number }) {
   // The keyword of an actionable event is the headline.
   const prefix = isActionable(event) ? '' : `${keyword} `;
   const subjects = joinSubjects(batch);
-  const singleLineSize = width / ((prefix.length + subjects.length) * MEAN_ADVANCE_EM);
   const maxSize = MAX_TITLE_SIZE * scale;
-  const size = clamp(singleLineSize, maxSize * (isLandscape ? 0.5 : 0.7), maxSize);
+  const minSize = maxSize * (isLandscape ? 0.5 : 0.7);
+  const size = fitTitleSize(prefix + subjects, width, minSize, maxSize);
   const typography = { variant: 'title', size, maxScale: 1 } as const;
   return (
     <Text
