@@ -1,9 +1,9 @@
 import type { Core } from '../core/Core';
 import { createRequiredContext } from '../core/createRequiredContext';
 import { createDeadlineTimer } from '../core/DeadlineTimer';
-import type { ReadableStore } from '../core/Store';
+import { deriveStore, type ReadableStore } from '../core/Store';
 import type { Settings } from '../settings/Settings';
-import type { AlarmActionType, AlarmGroup } from './Alarm';
+import type { AlarmActionType, AlarmGroup, QueuedAlarmAction } from './Alarm';
 import { createActionQueue } from './ActionQueue';
 import { createAlarmAccess } from './AlarmAccess';
 import { getAlarmGain } from './AlarmPlayer';
@@ -33,22 +33,31 @@ export function createAlarms({ core, settings, scheduler, sources, applyAction }
   const access = createAlarmAccess(core, settings, scheduler);
   const alertLog = createAlertLog(storage);
   const ringer = createRinger(core, settings);
-  const actionQueue = createActionQueue(storage, scheduler, ({ groupId, type, atMs }) => {
-    if (type === 'silence') recordPlatformAlert(groupId, atMs);
-    else applyAction(groupId, type, atMs);
-  });
+  const actionQueue = createActionQueue(storage, scheduler, applyQueuedAction);
+  /** Native code presents the alarms of a group that an action creates under the action's group. */
+  const createdGroupIds = new Map<string, string[]>();
   /** True once the app is in the foreground and knows what the platform has already presented. */
   let isAppAlerting = false;
-  /** False while an unreadable database may hold the items of the platform's alarms. */
-  let shouldReconcile = storage.isAvailable;
 
   const isInBackground = () => appState.get() === 'background';
   const getGroups = () => sources.flatMap((source) => source.get());
+  const getGroupIds = () => getGroups().map(({ id }) => id);
 
   function recordPlatformAlert(groupId: string, atMs: number): void {
-    alertLog.recordAlert(groupId, atMs);
+    for (const id of [groupId, ...(createdGroupIds.get(groupId) ?? [])])
+      alertLog.recordAlert(id, atMs);
     const isCovered = (alarm: DueAlarm) => alarm.groupId === groupId && alarm.fireAtMs <= atMs;
     ringer.retainAlarms(ringer.ringingAlarms.get().filter((alarm) => !isCovered(alarm)));
+  }
+
+  function applyQueuedAction({ groupId, type, atMs }: QueuedAlarmAction): void {
+    if (type === 'silence') return recordPlatformAlert(groupId, atMs);
+    const previousIds = getGroupIds();
+    applyAction(groupId, type, atMs);
+    createdGroupIds.set(
+      groupId,
+      getGroupIds().filter((id) => !previousIds.includes(id)),
+    );
   }
 
   async function takeOverFromPlatform(): Promise<void> {
@@ -79,8 +88,7 @@ export function createAlarms({ core, settings, scheduler, sources, applyAction }
     const expiryTimesMs = ringer.ringingAlarms.get().map(({ expiresAtMs }) => expiresAtMs);
     timer.scheduleEarliest([...fireTimesMs, ...expiryTimesMs].filter((atMs) => atMs > nowMs));
     if (groups.length > 0) access.requestPermission();
-    shouldReconcile ||= groups.length > 0;
-    if (shouldReconcile) requestReconciliation();
+    requestReconciliation();
   }
 
   /** Keeps the future alarms, and the due alarms that are ringing or have not alerted yet. */
@@ -129,19 +137,33 @@ export function createAlarms({ core, settings, scheduler, sources, applyAction }
     actionQueue.drainActions();
   }
 
-  const { alarmVolume, shouldVibrate, shouldRingInSilentMode } = settings;
-  for (const store of [
-    ...sources,
-    access.permission,
-    alarmVolume,
-    shouldVibrate,
-    shouldRingInSilentMode,
-  ]) {
-    store.subscribe(requestUpdate);
+  function startUpdates(): void {
+    const { alarmVolume, shouldVibrate, shouldRingInSilentMode } = settings;
+    for (const store of [
+      ...sources,
+      access.permission,
+      alarmVolume,
+      shouldVibrate,
+      shouldRingInSilentMode,
+    ]) {
+      store.subscribe(requestUpdate);
+    }
+    appState.subscribe(handlePlatformEvent);
+    scheduler.onActionQueued(handlePlatformEvent);
+    handlePlatformEvent();
   }
-  appState.subscribe(handlePlatformEvent);
-  scheduler.onActionQueued(handlePlatformEvent);
-  handlePlatformEvent();
+
+  if (storage.isAvailable) {
+    startUpdates();
+  } else {
+    // The platform's alarms may belong to unreadable items, so it keeps them until a timer starts.
+    const hasAlarms = deriveStore(sources, () => getGroups().length > 0);
+    const unsubscribe = hasAlarms.subscribe(() => {
+      if (!hasAlarms.get()) return;
+      unsubscribe();
+      startUpdates();
+    });
+  }
 
   const ringingAlarms: ReadableStore<DueAlarm[]> = ringer.ringingAlarms;
   return {

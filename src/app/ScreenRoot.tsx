@@ -2,7 +2,13 @@ import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Navigator, RouteName } from '../core/Navigator';
-import { IsFocusedContext, IsVisibleContext, NavigatorContext } from '../core/ScreenContext';
+import {
+  IsFocusedContext,
+  IsVisibleContext,
+  NavigatorContext,
+  useBackHandler,
+  useNavigator,
+} from '../core/ScreenContext';
 import { useStoreSelector } from '../core/Store';
 import { AlarmBanner } from '../grill/events/AlarmBanner';
 import { TentPostureListener } from '../posture/TentPostureListener';
@@ -39,6 +45,13 @@ const ScreenContent = memo(function ScreenContent({ routeName, params }: Route) 
   );
 });
 
+/** Android's back button leaves the app only from Home. */
+function BackToHome() {
+  const { openScreen } = useNavigator();
+  useBackHandler(() => openScreen('home', {}));
+  return null;
+}
+
 function Overlays({ routeName }: Pick<Route, 'routeName'>) {
   const safeAreaPadding = useSafeAreaPadding();
   return (
@@ -47,6 +60,7 @@ function Overlays({ routeName }: Pick<Route, 'routeName'>) {
         {!SCREENS[routeName].showsEvents && <AlarmBanner />}
       </View>
       <ToastHost />
+      {SCREENS[routeName].presentation === 'tab' && routeName !== 'home' && <BackToHome />}
       {routeName !== 'distance' && <TentPostureListener />}
     </View>
   );

@@ -1,3 +1,4 @@
+import { launchPlanApp } from '../plans/planFixtures';
 import { listFirstAlarms } from '../support/listFirstAlarms';
 import { launchTestApp } from '../support/TestApp';
 
@@ -88,4 +89,18 @@ it.each(['android', 'ios'])('on %s, Flipped in the background ends a ringing ala
 
   expect(app.services.alarms.ringingAlarms.get()).toEqual([]);
   expect(app.listScheduledAlarms()[0]).toEqual(['Steak is ready', 501]);
+});
+
+it('does not ring again for a plan step whose alarm native code presented', async () => {
+  const app = await launchPlanApp();
+  await app.runPlan(['shrimp', 'corn']);
+  await app.terminateProcess();
+  await app.advanceSeconds(300);
+  await app.selectNotificationAction('take_off');
+  await app.advanceSeconds(185);
+  expect(app.listPresentedAlarms().at(-1)).toEqual(['Flip Corn', 480]);
+
+  await app.launchProcess();
+
+  expect(app.audio.playAlarmSound).not.toHaveBeenCalled();
 });

@@ -35,6 +35,13 @@ test('shows all 12 cards at once on a small phone', async ({ app }) => {
   for (const card of await app.cards.all()) await expect(card).toBeInViewport({ ratio: 1 });
 });
 
+test('Back on another tab returns to Home', async ({ app }) => {
+  await app.openApp();
+  await app.selectTab('Settings');
+  await app.pressBack();
+  await expect(app.getButton('Add food')).toBeVisible();
+});
+
 test.describe('at 200% font scale and 320 dp', () => {
   test.beforeEach(async ({ app }) => {
     await app.page.setViewportSize({ width: 320, height: 640 });

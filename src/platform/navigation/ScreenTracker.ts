@@ -1,5 +1,6 @@
 import { Navigation } from 'react-native-navigation';
-import { TABS } from '../../app/screens';
+import { SCREENS, TABS } from '../../app/screens';
+import type { RouteName } from '../../core/Navigator';
 import { createStore, deriveStore } from '../../core/Store';
 
 export type ScreenTracker = ReturnType<typeof createScreenTracker>;
@@ -7,6 +8,10 @@ export type ScreenTracker = ReturnType<typeof createScreenTracker>;
 /** Returns -1 for a screen that is not a tab. */
 export function getTabIndex(routeName: string): number {
   return TABS.findIndex((tab) => tab.routeName === routeName);
+}
+
+function isSheet(routeName: string): boolean {
+  return SCREENS[routeName as RouteName].presentation === 'sheet';
 }
 
 /** Follows the native navigation events. */
@@ -34,6 +39,8 @@ export function createScreenTracker() {
         .filter(({ componentName }) =>
           [-1, selectedTabIndex.get()].includes(getTabIndex(componentName)),
         )
+        // After an unlock, Android reports a sheet before the screen under it.
+        .sort((a, b) => Number(isSheet(a.componentName)) - Number(isSheet(b.componentName)))
         .map(({ componentId }) => componentId),
     ),
   };
