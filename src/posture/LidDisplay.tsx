@@ -5,6 +5,7 @@ import {
   EVENT_APPEARANCES,
   formatEventTime,
   formatEventTitle,
+  joinHints,
 } from '../grill/events/eventAppearances';
 import { useEventQueue } from '../grill/events/EventQueue';
 import { layout } from '../ui/layout';
@@ -53,6 +54,8 @@ export function LidDisplay({ isWide }: { isWide: boolean }) {
   const [size, handleLayout] = useLayoutSize();
   const [nextBatch, followingBatch] = groupEvents(useStore(useEventQueue()));
   const followingEvent = followingBatch && <FollowingEvent event={followingBatch[0]} />;
+  const hasHints = joinHints(nextBatch ?? []) !== '';
+  const canStackEvents = size !== null && size.height >= MIN_STACKED_HEIGHT && !hasHints;
   return (
     <View onLayout={handleLayout} style={[layout.fill, layout.row]}>
       <View style={styles.column}>
@@ -61,7 +64,7 @@ export function LidDisplay({ isWide }: { isWide: boolean }) {
         ) : (
           <Note title="Nothing on yet" message="Your next flip counts down here." />
         )}
-        {!isWide && size && size.height >= MIN_STACKED_HEIGHT && followingEvent}
+        {!isWide && canStackEvents && followingEvent}
       </View>
       {size && (
         <Thermometer diameter={Math.min(size.height, size.width * (isWide ? 0.43 : 0.56))} />

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { colors } from '../../src/ui/theme';
+import { launchPlanApp } from '../plans/planFixtures';
 import { renderScreen } from '../support/renderScreen';
 import { launchTestApp } from '../support/TestApp';
 
@@ -109,4 +110,13 @@ test('the screen is kept awake only while the view is open', async () => {
   expect(app.device.setKeepAwake).toHaveBeenLastCalledWith(true);
   screen.unmount();
   expect(app.device.setKeepAwake).toHaveBeenLastCalledWith(false);
+});
+
+test('counts down to a plan reminder', async () => {
+  const app = await launchPlanApp();
+  await app.savePlan(['sausages', 'chicken_breast'], { eatAt: '19:00' });
+  await app.advanceTo('18:00');
+  renderScreen(app, 'distance');
+  expect(getTitle()).toHaveTextContent('Light the grill');
+  expect(getHeadline()).toHaveTextContent('5:00');
 });

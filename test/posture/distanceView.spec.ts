@@ -47,3 +47,13 @@ for (const viewport of [...LANDSCAPE_VIEWPORTS, ...PORTRAIT_VIEWPORTS]) {
     expect(left + width).toBeLessThan(viewport.width - 8);
   });
 }
+
+test('a tap on the digits shows the following event', async ({ app }) => {
+  await app.page.setViewportSize({ width: 844, height: 390 });
+  await app.openApp();
+  await app.startFoods(['steak', 'chicken_breast']);
+  await app.tapButton('Distance View');
+  await expect(app.screen.getByTestId('headline')).toHaveText('4:00');
+  await app.page.mouse.click(200, 200);
+  await expect(app.screen.getByTestId('headline')).toHaveText('7:30');
+});

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createGamePage } from '../game/GamePage';
 import { test } from '../support/PreviewPage';
 import { changePosture } from './changePosture';
 
@@ -37,4 +38,20 @@ test('the Item Sheet keeps an unsaved label', async ({ app }) => {
   await app.screen.getByRole('textbox').fill('Sam');
   await applyEveryLayout(app);
   await expect(app.screen.getByRole('textbox')).toHaveValue('Sam');
+});
+
+test('the Plan Editor keeps an unsaved name', async ({ app }) => {
+  await app.selectTab('Plans');
+  await app.tapButton('New plan');
+  await app.fillField('Name', 'Supper');
+  await applyEveryLayout(app);
+  await expect(app.screen.getByRole('textbox', { name: 'Name' })).toHaveValue('Supper');
+});
+
+test('a game round keeps its food', async ({ app }) => {
+  const game = createGamePage(app);
+  await game.startRound();
+  await game.takeOrder();
+  await applyEveryLayout(app);
+  await expect(game.items).toHaveCount(1);
 });

@@ -16,13 +16,13 @@ export function DistanceEmptyState() {
           <Text
             role="heading"
             variant="title"
-            size={56 * scale}
+            size={(isLandscape ? 56 : 44) * scale}
             maxScale={1}
             isCentered={isCentered}
           >
             Nothing on the grill
           </Text>
-          <Text size={20 * scale} maxScale={1.3} color="textSecondary" isCentered={isCentered}>
+          <Text size={18 * scale} maxScale={1.3} color="textSecondary" isCentered={isCentered}>
             Start a food and its countdown fills this screen.
           </Text>
         </View>

@@ -1,7 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useNavigator } from '../../core/ScreenContext';
-import { EVENT_APPEARANCES, joinSubjects } from '../../grill/events/eventAppearances';
+import {
+  EVENT_APPEARANCES,
+  formatEventTitle,
+  joinSubjects,
+} from '../../grill/events/eventAppearances';
 import { isActionable } from '../../grill/events/EventQueue';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
@@ -19,12 +23,13 @@ function Title({ batch, width }: { batch: EventBatch; width: number }) {
   const { isLandscape, scale } = useDistanceLayout();
   const [event] = batch;
   const { keyword, color } = EVENT_APPEARANCES[event.kind];
+  const isAboutFood = event.artId !== undefined;
   // The keyword of an actionable event is the headline.
-  const prefix = isActionable(event) ? '' : `${keyword} `;
-  const subjects = joinSubjects(batch);
+  const prefix = isAboutFood && !isActionable(event) ? `${keyword} ` : '';
+  const title = isAboutFood ? joinSubjects(batch) : formatEventTitle(event);
   const maxSize = MAX_TITLE_SIZE * scale;
   const minSize = maxSize * (isLandscape ? 0.5 : 0.7);
-  const size = fitTitleSize(prefix + subjects, width, minSize, maxSize);
+  const size = fitTitleSize(prefix + title, width, minSize, maxSize);
   const typography = { variant: 'title', size, maxScale: 1 } as const;
   return (
     <Text
@@ -36,7 +41,7 @@ function Title({ batch, width }: { batch: EventBatch; width: number }) {
       <Text {...typography} color={color}>
         {prefix}
       </Text>
-      {subjects}
+      {title}
     </Text>
   );
 }
