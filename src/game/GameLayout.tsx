@@ -4,14 +4,14 @@ import { Hinge } from '../posture/Hinge';
 import { Lid } from '../posture/Lid';
 import { useFoldLayout } from '../posture/useFoldLayout';
 import { Screen } from '../ui/Screen';
-import { useIsTwoColumn } from '../ui/useIsTwoColumn';
+import { sidebarStyle, useHasSidebar } from '../ui/sidebar';
 import { useRound } from './Game';
 
 export function useGameLayoutKind(): 'stacked' | 'sidebar' | 'folded' {
   const isFolded = useFoldLayout() !== null;
-  const isTwoColumn = useIsTwoColumn();
+  const hasSidebar = useHasSidebar();
   if (isFolded) return 'folded';
-  return isTwoColumn ? 'sidebar' : 'stacked';
+  return hasSidebar ? 'sidebar' : 'stacked';
 }
 
 function GameLid({ children }: { children: ReactNode }) {
@@ -31,6 +31,7 @@ interface Props {
   footer?: ReactNode;
 }
 
+/** The spacing matches Home's, so that the mode toggle stays in position. */
 export function GameLayout({ header, grate, footer }: Props) {
   const foldLayout = useFoldLayout();
   const layoutKind = useGameLayoutKind();
@@ -49,7 +50,7 @@ export function GameLayout({ header, grate, footer }: Props) {
         {layoutKind === 'stacked' && header}
         {grate}
         {hasSidebar ? (
-          <View style={styles.sidebarColumn}>
+          <View style={sidebarStyle}>
             {header}
             {footer}
           </View>
@@ -62,12 +63,10 @@ export function GameLayout({ header, grate, footer }: Props) {
 }
 
 const styles = StyleSheet.create({
-  upperPane: { paddingTop: 8, paddingHorizontal: 8 },
-  lidContent: { flex: 1, justifyContent: 'space-evenly', padding: 12 },
+  upperPane: { paddingHorizontal: 8 },
+  lidContent: { flex: 1, justifyContent: 'space-evenly', padding: 16, paddingTop: 20 },
   mainPane: { flex: 1, gap: 8, padding: 8 },
   stacked: { flexDirection: 'column' },
   sidebar: { flexDirection: 'row' },
   folded: { paddingTop: 0 },
-  // Matches Home's sidebar, so that the mode toggle stays in position.
-  sidebarColumn: { width: '34%', minWidth: 312, maxWidth: 380, gap: 8 },
 });

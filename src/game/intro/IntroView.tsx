@@ -28,7 +28,7 @@ export function IntroView() {
   );
   const title = (
     <View style={[layout.fill, layout.centered]}>
-      <Text role="heading" variant="title" maxScale={1} isCentered>
+      <Text role="heading" variant="title" size={30} maxScale={1} isCentered>
         Three minutes at the grill
       </Text>
       <Text color="textSecondary" maxScale={1.2} isCentered>

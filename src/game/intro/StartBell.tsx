@@ -9,9 +9,14 @@ import { Bell } from '../Bell';
 
 const LABEL = 'Ring the bell to start';
 
-const CORNER_FOODS = [
+/** On a shorter grate the lower foods would lie under the bell's caption. */
+const MIN_HEIGHT_FOR_LOWER_FOODS = 370;
+
+const UPPER_FOODS = [
   { artId: 'steak', position: { top: '5%', left: '3%' }, rotate: '-14deg' },
   { artId: 'corn', position: { top: '7%', right: '3%' }, rotate: '40deg' },
+] as const;
+const LOWER_FOODS = [
   { artId: 'chicken_kebab', position: { bottom: '5%', left: '3%' }, rotate: '24deg' },
   { artId: 'salmon', position: { bottom: '4%', right: '3%' }, rotate: '-12deg' },
 ] as const;
@@ -20,6 +25,7 @@ const CORNER_FOODS = [
 export function StartBell({ size }: { size: Size }) {
   const bellHeight = Math.min(size.width * 0.45, size.height * 0.38);
   const glowSize = Math.min(size.width, size.height);
+  const foods = [...UPPER_FOODS, ...(size.height < MIN_HEIGHT_FOR_LOWER_FOODS ? [] : LOWER_FOODS)];
   return (
     <View style={[layout.fill, layout.centered]}>
       <Image
@@ -27,7 +33,7 @@ export function StartBell({ size }: { size: Size }) {
         source={glowImage}
         style={[styles.decoration, { width: glowSize, height: glowSize }]}
       />
-      {CORNER_FOODS.map(({ artId, position, rotate }) => (
+      {foods.map(({ artId, position, rotate }) => (
         <FoodImage
           key={artId}
           artId={artId}

@@ -12,13 +12,11 @@ import { PausePanel } from './PausePanel';
 
 function EmptyGrateHint() {
   const hasOrder = useRound(({ orders }) => orders.length > 0);
+  if (!hasOrder) return null;
   return (
     <View style={[layout.card, styles.hint]}>
       <Text variant="heading" maxScale={1.2} isCentered>
-        {hasOrder ? 'Tap an order to grill it' : 'No orders waiting'}
-      </Text>
-      <Text color="textSecondary" maxScale={1.4} isCentered>
-        Ring the bell for more
+        Tap an order to grill it
       </Text>
     </View>
   );
@@ -50,5 +48,5 @@ export function GameGrate() {
 }
 
 const styles = StyleSheet.create({
-  hint: { gap: 0, margin: 16, paddingHorizontal: 24, backgroundColor: colors.overlay },
+  hint: { margin: 16, paddingHorizontal: 24, backgroundColor: colors.overlay },
 });

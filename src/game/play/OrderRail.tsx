@@ -1,11 +1,12 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { layout } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import { useRound } from '../Game';
 import { MAX_ORDER_COUNT } from '../round/Round';
 import { FloatingLabels } from './FloatingLabels';
 import { OrderTicket, TICKET_SIZE } from './OrderTicket';
-import { layout } from '../../ui/layout';
 
 const BASE_WIDTH = TICKET_SIZE.width * MAX_ORDER_COUNT;
 const SLOT_PERCENT = 100 / MAX_ORDER_COUNT;
@@ -22,7 +23,12 @@ export function OrderRail() {
   return (
     <View role="group" aria-label="Orders" style={layout.readableColumn}>
       <View style={styles.bar} />
-      <View onLayout={handleLayout} style={styles.tickets}>
+      <View onLayout={handleLayout} style={[layout.centered, styles.tickets]}>
+        {orders.length === 0 && !isPaused && (
+          <Text color="textSecondary" maxScale={1.4} isCentered>
+            Ring the bell for another order
+          </Text>
+        )}
         {size &&
           orders.map((order) => (
             <View key={order.id} style={[styles.slot, getRailSlotFrame(order.slotIndex)]}>
@@ -45,5 +51,5 @@ const styles = StyleSheet.create({
     boxShadow: `inset 0 -5px 4px ${colors.steel}, 0 2px 3px rgba(0, 0, 0, 0.45)`,
   },
   tickets: { marginHorizontal: 4, aspectRatio: BASE_WIDTH / TICKET_SIZE.height },
-  slot: { position: 'absolute' },
+  slot: { position: 'absolute', top: 0 },
 });

@@ -15,7 +15,7 @@ import { BarFill } from './BarFill';
 import { RoundTimeString } from './RoundTimeString';
 
 /** The size of a ticket and its margins at scale 1. */
-export const TICKET_SIZE = { width: 72, height: 100 };
+export const TICKET_SIZE = { width: 72, height: 104 };
 
 // The theme's due colours are too light for a paper ground.
 const URGENCY_COLORS = {
@@ -63,7 +63,7 @@ export const OrderTicket = memo(function OrderTicket({ order, scale, isDisabled 
       >
         <FoodImage artId={food.artId} width={50 * scale} />
         <View style={[layout.fill, layout.centered]}>
-          <Text variant="smallLabel" size={12.5 * scale} numberOfLines={2} {...textProps}>
+          <Text variant="smallLabel" size={12 * scale} numberOfLines={2} {...textProps}>
             {food.name}
           </Text>
           <Text variant="caption" size={11 * scale} numberOfLines={1} {...textProps}>
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   paper: {
     flex: 1,
     alignItems: 'center',
-    paddingTop: 2,
+    paddingVertical: 3,
     borderBottomLeftRadius: 8,
     borderBottomRightRadius: 8,
   },

@@ -8,28 +8,26 @@ import { OrderRail } from './OrderRail';
 import { RoundControls } from './RoundControls';
 import { Scoreboard } from './Scoreboard';
 
-const MIN_TALL_HEIGHT = 700;
+/** A shorter sidebar has no room for the score breakdown. */
+const MIN_BREAKDOWN_HEIGHT = 700;
 
-const SIZES = {
-  short: { scoreboard: 36, bell: 60 },
-  stacked: { scoreboard: 40, bell: 80 },
-  folded: { scoreboard: 50, bell: 64 },
-  sidebar: { scoreboard: 48, bell: 160 },
-};
+/** The bell's height as a fraction of the screen's. */
+const BELL_FRACTIONS = { stacked: 0.09, folded: 0.07, sidebar: 0.24 };
+const MAX_BELL_HEIGHT = 160;
 
 /** The round, playing or paused. */
 export function PlayView() {
   const layoutKind = useGameLayoutKind();
-  const isTall = useSafeAreaFrame().height >= MIN_TALL_HEIGHT;
-  const sizes = SIZES[isTall ? layoutKind : 'short'];
+  const { height } = useSafeAreaFrame();
+  const bellHeight = Math.min(height * BELL_FRACTIONS[layoutKind], MAX_BELL_HEIGHT);
   return (
     <AnimatedRoundTimeProvider>
       <GameLayout
         header={
           <>
-            <Scoreboard size={sizes.scoreboard} />
+            <Scoreboard />
             <OrderRail />
-            {isTall && layoutKind === 'sidebar' && (
+            {layoutKind === 'sidebar' && height >= MIN_BREAKDOWN_HEIGHT && (
               <View style={styles.breakdown}>
                 <ScoreBreakdown />
               </View>
@@ -37,7 +35,7 @@ export function PlayView() {
           </>
         }
         grate={<GameGrate />}
-        footer={<RoundControls bellHeight={sizes.bell} />}
+        footer={<RoundControls bellHeight={bellHeight} />}
       />
     </AnimatedRoundTimeProvider>
   );

@@ -5,11 +5,16 @@ import { layout } from '../../ui/layout';
 import { pulse, useShouldAnimate } from '../../ui/motion';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 import { formatScore } from '../formatScore';
 import { useRound, useRoundTick } from '../Game';
 import { FINAL_COUNTDOWN_SECONDS, getRemainingSeconds, ROUND_DURATION_MS } from '../round/Round';
 import { computeScore, countOutcomes } from '../round/scoring';
 import { RoundTimeString } from './RoundTimeString';
+
+const INITIAL_WIDTH = 374;
+/** Keeps a five-digit score clear of the clock. */
+const FONT_SIZE_PER_WIDTH = 0.105;
 
 interface CounterProps {
   label: string;
@@ -59,12 +64,14 @@ function RoundClock({ size }: { size: number }) {
   );
 }
 
-/** The score, the time left and the burnt count, at the font size `size`. */
-export function Scoreboard({ size }: { size: number }) {
+/** The score, the time left and the burnt count. The figures scale with the board's width. */
+export function Scoreboard() {
+  const [boardSize, handleLayout] = useLayoutSize();
+  const size = (boardSize?.width ?? INITIAL_WIDTH) * FONT_SIZE_PER_WIDTH;
   const score = useRound(({ outcomes }) => computeScore(outcomes));
   const burntCount = useRound(({ outcomes }) => countOutcomes(outcomes, 'burnt'));
   return (
-    <View style={[layout.readableColumn, styles.scoreboard]}>
+    <View onLayout={handleLayout} style={[layout.readableColumn, styles.scoreboard]}>
       <Counter
         testID="game-score"
         label="SCORE"

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { clamp } from '../../core/clamp';
+import { useFoldLayout } from '../../posture/useFoldLayout';
 import { layout } from '../../ui/layout';
 import { fadeIn } from '../../ui/motion';
 import { Text } from '../../ui/Text';
@@ -29,7 +30,8 @@ function describeBestScore({ score, previousBestScore }: RoundResult): string {
 export function FinalScore({ result }: { result: RoundResult }) {
   const { width, height } = useSafeAreaFrame();
   const entryAnimation = useReducedMotion() ? fadeIn : popIn;
-  const size = clamp(Math.min(width * 0.3, height * 0.14), 76, 140);
+  const heightFraction = useFoldLayout() ? 0.1 : 0.14;
+  const size = clamp(Math.min(width * 0.3, height * heightFraction), 76, 140);
   return (
     <View style={layout.centered}>
       {result.isNewBest && <TrophyBadge text="New best score" isFilled />}

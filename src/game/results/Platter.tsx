@@ -11,10 +11,10 @@ const MIN_WIDTH = 100;
 
 /** Sizes and offsets from the centre, as fractions of the board's width. */
 const PLACEMENTS = [
-  { size: 0.5, x: 0, y: 0.02, rotate: '-6deg' },
-  { size: 0.36, x: -0.27, y: -0.13, rotate: '-24deg' },
-  { size: 0.36, x: 0.27, y: -0.13, rotate: '22deg' },
-  { size: 0.32, x: -0.28, y: 0.15, rotate: '18deg' },
+  { size: 0.44, x: 0.03, y: 0.06, rotate: '-6deg' },
+  { size: 0.34, x: -0.26, y: -0.14, rotate: '-24deg' },
+  { size: 0.34, x: 0.26, y: -0.15, rotate: '22deg' },
+  { size: 0.28, x: -0.3, y: 0.15, rotate: '18deg' },
 ];
 
 /** A board with food that the round served, or with what it burnt when it served nothing. */

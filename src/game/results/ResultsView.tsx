@@ -5,6 +5,7 @@ import celebration from '../../../assets/lottie/celebration.json';
 import glowImage from '../../../assets/scene/glow.webp';
 import { useCore } from '../../core/Core';
 import { useNavigator } from '../../core/ScreenContext';
+import { useFoldLayout } from '../../posture/useFoldLayout';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { LottieLayer } from '../../ui/LottieLayer';
@@ -20,14 +21,20 @@ import { Platter } from './Platter';
 /** The buttons appear where the bell was, so they ignore a tap that was aimed at it. */
 const INPUT_DELAY_MS = 500;
 
-function ResultsBackground({ isNewBest }: { isNewBest: boolean }) {
+function ResultsBackground({
+  isNewBest,
+  isTwoColumn,
+}: {
+  isNewBest: boolean;
+  isTwoColumn: boolean;
+}) {
   const { width, height } = useSafeAreaFrame();
-  const centerX = width * (useIsTwoColumn() ? 0.3 : 0.5);
+  const centerX = width * (isTwoColumn ? 0.3 : 0.5);
   const frame = { width: height, height, left: centerX - height / 2, top: -height * 0.12 };
   return (
     <View aria-hidden style={layout.decorativeLayer}>
       <Image source={glowImage} style={[frame, styles.glow]} />
-      {isNewBest && <LottieLayer source={celebration} isLooping style={frame} />}
+      {isNewBest && <LottieLayer source={celebration} style={frame} />}
     </View>
   );
 }
@@ -36,7 +43,8 @@ export function ResultsView({ result }: { result: RoundResult }) {
   const { clock } = useCore();
   const { sendEvent } = useGame();
   const { closeScreen } = useNavigator();
-  const isTwoColumn = useIsTwoColumn();
+  const foldLayout = useFoldLayout();
+  const isTwoColumn = useIsTwoColumn() && foldLayout === null;
   const [shownAtMs] = useState(clock.getNowMs);
 
   function handlePress(performAction: () => void): void {
@@ -67,21 +75,28 @@ export function ResultsView({ result }: { result: RoundResult }) {
   return (
     <Screen
       isFullWidth={isTwoColumn}
-      background={<ResultsBackground isNewBest={result.isNewBest} />}
+      background={<ResultsBackground isNewBest={result.isNewBest} isTwoColumn={isTwoColumn} />}
     >
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, isTwoColumn && styles.columns]}
       >
-        <View style={[layout.centered, styles.summary, isTwoColumn && layout.fill]}>
+        <View
+          style={[
+            layout.centered,
+            styles.summary,
+            isTwoColumn && layout.fill,
+            { maxHeight: foldLayout?.upperHeight },
+          ]}
+        >
           <Text role="heading" variant="heading" maxScale={1.2}>
             Results
           </Text>
           <Platter />
           <FinalScore result={result} />
         </View>
-        <View style={isTwoColumn && styles.detailColumn}>
+        <View style={(isTwoColumn || foldLayout !== null) && styles.detailPane}>
           <View style={styles.breakdown}>
             <ScoreBreakdown />
           </View>
@@ -98,7 +113,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   columns: { flexDirection: 'row', width: '100%', maxWidth: 960, alignSelf: 'center' },
   summary: { flexGrow: 1, gap: 4, padding: 16, paddingTop: 8 },
-  detailColumn: { flex: 1, justifyContent: 'center' },
+  detailPane: { flex: 1, justifyContent: 'center' },
   breakdown: { paddingHorizontal: 16 },
   mainButton: { flex: 2 },
 });
