@@ -4,7 +4,7 @@ import { test } from '../support/PreviewPage';
 async function openPacksOffline(app) {
   await app.openApp({ store: 'unreachable' });
   await app.selectTab('Settings');
-  await app.tapButton('Food packs');
+  await app.tapButton(/^Food packs/);
 }
 
 async function buyPackFromPicker(app, foodName) {

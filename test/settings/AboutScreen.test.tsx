@@ -19,7 +19,7 @@ describe('AboutScreen', () => {
   it('expands a licence to its text', async () => {
     renderScreen(await launchTestApp(), 'about');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Barlow fonts' }));
+    fireEvent.press(screen.getByRole('button', { name: /^Barlow fonts/ }));
 
     expect(screen.getByText(/^Copyright 2017 The Barlow Project Authors/)).toBeOnTheScreen();
   });

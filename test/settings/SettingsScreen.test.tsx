@@ -28,12 +28,12 @@ describe('SettingsScreen', () => {
   it.each([
     ['radio', '°F', 'units', 'F'],
     ['radio', 'Charcoal', 'grillType', 'charcoal'],
-    ['switch', 'Ambient sound', 'shouldPlayAmbientSound', false],
-    ['switch', 'Keep screen awake', 'shouldKeepAwake', false],
-    ['switch', 'Vibration', 'shouldVibrate', false],
-    ['switch', 'Spoken alerts', 'shouldSpeakAlerts', true],
-    ['switch', 'Ring in silent mode', 'shouldRingInSilentMode', true],
-  ])('persists the %s "%s"', async (role, name, settingName, expectedValue) => {
+    ['switch', /^Ambient sound/, 'shouldPlayAmbientSound', false],
+    ['switch', /^Keep screen awake/, 'shouldKeepAwake', false],
+    ['switch', /^Vibration/, 'shouldVibrate', false],
+    ['switch', /^Spoken alerts/, 'shouldSpeakAlerts', true],
+    ['switch', /^Ring in silent mode/, 'shouldRingInSilentMode', true],
+  ])('persists the %s %s', async (role, name, settingName, expectedValue) => {
     const { tapControl, readAfterRestart } = await openSettings({ os: 'ios' });
 
     await tapControl(role, name);

@@ -11,7 +11,7 @@ async function tapButton(name) {
 
 async function openConfirmation() {
   renderScreen(app, 'settings');
-  await tapButton('Delete all plans');
+  await tapButton(/^Delete all plans/);
 }
 
 beforeEach(async () => {
@@ -22,7 +22,7 @@ describe('Delete all plans', () => {
   it('is disabled without a plan', () => {
     renderScreen(app, 'settings');
 
-    expect(screen.getByRole('button', { name: 'Delete all plans' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: /^Delete all plans/ })).toBeDisabled();
   });
 
   it('deletes the plans after confirmation', async () => {

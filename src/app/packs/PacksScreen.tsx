@@ -39,7 +39,10 @@ export function PacksScreen({ packId }: RouteParams['packs']) {
     <Screen isFullWidth={isTwoColumn}>
       <View style={[layout.fill, isTwoColumn && styles.columns]}>
         <View style={isTwoColumn && layout.fill}>
-          <ScreenHeader title={isSinglePack ? 'Unlock pack' : 'Food packs'} onBack={closeScreen} />
+          <ScreenHeader
+            title={isSinglePack ? `Unlock ${pack.name}` : 'Food packs'}
+            onBack={closeScreen}
+          />
           {isTwoColumn && <PackGrate packId={pack.id} />}
         </View>
         <View style={isTwoColumn ? styles.sidebar : layout.fill}>

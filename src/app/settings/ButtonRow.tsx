@@ -22,9 +22,7 @@ export function ButtonRow({
 }: Props) {
   return (
     <Pressable
-      aria-label={rowProps.label}
       aria-expanded={isExpanded}
-      accessibilityHint={rowProps.description}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={layout.row}

@@ -23,8 +23,6 @@ export function PacksBanner() {
 
   return (
     <Pressable
-      aria-label="Food packs"
-      accessibilityHint={ownershipText}
       onPress={() => openScreen('packs', {})}
       style={[layout.card, styles.banner, !isLargeText && styles.columns]}
     >

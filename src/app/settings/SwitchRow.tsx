@@ -34,13 +34,7 @@ export function SwitchRow({ setting, onChange = setting.set, ...rowProps }: Prop
   }
 
   return (
-    <Pressable
-      role="switch"
-      aria-label={rowProps.label}
-      aria-checked={isEnabled}
-      accessibilityHint={rowProps.description}
-      onPress={toggleSetting}
-    >
+    <Pressable role="switch" aria-checked={isEnabled} onPress={toggleSetting}>
       <SettingsRow {...rowProps}>
         <View style={[styles.track, isEnabled && styles.enabledTrack]}>
           <Animated.View style={[styles.thumb, { transform }, shouldAnimate && thumbTransition]} />

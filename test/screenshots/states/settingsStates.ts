@@ -54,26 +54,26 @@ export const settingsStates: ScreenStates = {
       await runPlan(app, SUPPER);
       await app.tapButton('Back');
       await app.selectTab('Settings');
-      await app.tapButton('Delete all plans');
+      await app.tapButton(/^Delete all plans/);
     },
   },
-  about: buildNestedState('About'),
-  'about-food-safety': buildNestedState('About', scrollToText('Sausage')),
-  'about-license': buildNestedState('About', async (app) => {
-    await app.tapButton('Barlow fonts');
+  about: buildNestedState(/^About/),
+  'about-food-safety': buildNestedState(/^About/, scrollToText('Sausage')),
+  'about-license': buildNestedState(/^About/, async (app) => {
+    await app.tapButton(/^Barlow fonts/);
     await scrollToText('PREAMBLE')(app);
   }),
-  'packs-locked': buildNestedState('Food packs'),
-  'packs-owned': buildNestedState('Food packs', (app) => app.tapOption(/^Seafood pack/)),
-  'packs-purchasing': buildNestedState('Food packs', tapWithoutResponse(/^Buy/, 'purchase')),
-  'packs-purchased': buildNestedState('Food packs', tapBuy),
-  'packs-pending': buildNestedState('Food packs', tapBuy, { store: 'pending' }),
-  'packs-unavailable': buildNestedState('Food packs', tapBuy, { store: 'unreachable' }),
-  'packs-loading': buildNestedState('Food packs', tapWithoutResponse('Retry', 'listPacks'), {
+  'packs-locked': buildNestedState(/^Food packs/),
+  'packs-owned': buildNestedState(/^Food packs/, (app) => app.tapOption(/^Seafood pack/)),
+  'packs-purchasing': buildNestedState(/^Food packs/, tapWithoutResponse(/^Buy/, 'purchase')),
+  'packs-purchased': buildNestedState(/^Food packs/, tapBuy),
+  'packs-pending': buildNestedState(/^Food packs/, tapBuy, { store: 'pending' }),
+  'packs-unavailable': buildNestedState(/^Food packs/, tapBuy, { store: 'unreachable' }),
+  'packs-loading': buildNestedState(/^Food packs/, tapWithoutResponse('Retry', 'listPacks'), {
     store: 'unreachable',
   }),
-  'packs-restoring': buildNestedState('Food packs', tapWithoutResponse('Restore', 'restore')),
-  'packs-nothing-to-restore': buildNestedState('Food packs', async (app) => {
+  'packs-restoring': buildNestedState(/^Food packs/, tapWithoutResponse('Restore', 'restore')),
+  'packs-nothing-to-restore': buildNestedState(/^Food packs/, async (app) => {
     await app.page.evaluate(() => preview.packStore.refundPurchase('pack_seafood'));
     await app.tapButton('Restore');
   }),
