@@ -9,6 +9,10 @@ export const UNLOCK_PACK_MESSAGE = 'Unlock pack';
 
 export type PlanErrors = Partial<Record<'name' | 'eatAt' | 'steps', string>>;
 
+export function hasErrors(errors: PlanErrors): boolean {
+  return Object.values(errors).some(Boolean);
+}
+
 /** Returns why `steps` can be neither saved nor run, or undefined. */
 export function validateSteps(mode: PlanMode, steps: TimedStep[]): string | undefined {
   if (steps.length === 0) return 'Add at least one step';

@@ -34,7 +34,7 @@ describe('accessibility actions of a step', () => {
 describe('the iOS time picker', () => {
   beforeEach(() => {
     renderScreen(app, 'planEditor');
-    pressButton('Set a time to eat');
+    pressButton(/^Set a time to eat/);
     fireEvent(
       screen.UNSAFE_getByType(DateTimePicker),
       'valueChange',
@@ -61,7 +61,7 @@ describe('the Android time picker', () => {
     jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
     openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
     renderScreen(app, 'planEditor');
-    pressButton('Set a time to eat');
+    pressButton(/^Set a time to eat/);
   });
 
   it('sets the eat-at time on confirmation', () => {
@@ -71,7 +71,7 @@ describe('the Android time picker', () => {
 
   it('opens again after a dismissal', () => {
     act(() => openDialog.mock.lastCall[0].onDismiss());
-    pressButton('Set a time to eat');
+    pressButton(/^Set a time to eat/);
     act(() => openDialog.mock.lastCall[0].onDismiss());
     expect(openDialog).toHaveBeenCalledTimes(2);
   });

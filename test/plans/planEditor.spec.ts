@@ -41,6 +41,12 @@ test('reorders steps from the menu', async ({ app }) => {
   await expect(app.screen.getByTestId('step-name')).toHaveText(['Steak', 'Zucchini', 'Salmon']);
 });
 
+test('scrolls an added step into view', async ({ app }) => {
+  await editPlan(app, COOKOUT);
+  await addStep(app, 'Onion');
+  await expect(app.getText('Onion')).toBeInViewport();
+});
+
 test('shows when each step of a together plan goes on', async ({ app }) => {
   await openNewPlan(app);
   for (const foodName of ['Sausages', 'Steak', 'Shrimp']) await addStep(app, foodName);

@@ -67,7 +67,7 @@ export async function addStep(app: PreviewPage, foodName: string) {
 
 export async function setEatAtTime(app: PreviewPage, time: string) {
   const [hour, minute] = time.split(':');
-  await app.tapButton('Set a time to eat');
+  await app.tapButton(/^Set a time to eat/);
   await app.screen.getByLabel('Hour').selectOption(hour);
   await app.screen.getByLabel('Minute').selectOption(minute);
   await app.tapButton('Set time');

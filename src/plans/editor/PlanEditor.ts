@@ -6,7 +6,7 @@ import { MAX_NAME_LENGTH, type Plan, type PlanStep } from '../Plan';
 import type { PlanRepository } from '../PlanRepository';
 import type { StepResolver } from '../schedule/TimedStep';
 import { getNextOccurrenceMs, getTimeOfDay } from '../schedule/wallTime';
-import { type PlanErrors, validatePlan } from '../validatePlan';
+import { hasErrors, type PlanErrors, validatePlan } from '../validatePlan';
 
 const COPY_SUFFIX = ' copy';
 
@@ -66,7 +66,7 @@ export function createPlanEditor(
   function savePlan(plan: Plan): SaveResult {
     const updatedAtWallMs = clock.getWallMs();
     const errors = validatePlan(plan, stepResolver.get()(plan.steps), updatedAtWallMs);
-    if (Object.values(errors).some(Boolean)) return { type: 'invalid', errors };
+    if (hasErrors(errors)) return { type: 'invalid', errors };
     const savedPlan = { ...plan, name: normalizeText(plan.name), updatedAtWallMs };
     return { type: repository.writePlan(savedPlan) ? 'saved' : 'write_failed' };
   }

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { usePickers } from '../../ui/TimePicker';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
+import { useIsTwoColumn } from '../../ui/useIsTwoColumn';
 import { usePlans } from '../Plans';
 import { getNextOccurrenceMs, type TimeOfDay } from '../schedule/wallTime';
 import { PlanForm } from './PlanForm';
@@ -24,6 +25,7 @@ export function PlanEditorScreen({ planId }: RouteParams['planEditor']) {
   const { clock, device } = useCore();
   const { editor } = usePlans();
   const { TimePicker } = usePickers();
+  const isTwoColumn = useIsTwoColumn();
   const [initialDraft] = useState(() => editor.createDraft(planId));
   /** The picker's initial time while it is open. */
   const [pickerWallMs, setPickerWallMs] = useState<number | null>(null);
@@ -50,7 +52,7 @@ export function PlanEditorScreen({ planId }: RouteParams['planEditor']) {
   return (
     <>
       <View aria-hidden={pickerWallMs !== null} collapsable={false} style={layout.fill}>
-        <Screen>
+        <Screen isFullWidth={isTwoColumn}>
           <ScreenHeader
             title={planId === undefined ? 'New plan' : 'Edit plan'}
             onBack={requestClose}

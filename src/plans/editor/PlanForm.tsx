@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useCore } from '../../core/Core';
 import { useNavigator } from '../../core/ScreenContext';
@@ -10,15 +10,17 @@ import { FieldError } from '../../ui/FieldError';
 import { layout } from '../../ui/layout';
 import { RadioGroup } from '../../ui/RadioGroup';
 import { TextField } from '../../ui/TextField';
+import { useIsTwoColumn } from '../../ui/useIsTwoColumn';
 import { MAX_STEP_COUNT, MODE_NAMES, type Plan, planModeSchema } from '../Plan';
 import { usePlans } from '../Plans';
 import { computeDurationMs } from '../schedule/computeSchedule';
 import { useEatAtMs } from '../schedule/useEatAtMs';
-import { validatePlan } from '../validatePlan';
+import { hasErrors, validatePlan } from '../validatePlan';
 import type { SaveResult } from './PlanEditor';
 import { PlanTimes } from './PlanTimes';
 import { SetTimeButton } from './SetTimeButton';
 import { StepList } from './StepList';
+import { useHasAddedStep } from './useHasAddedStep';
 
 const MODE_OPTIONS = planModeSchema.options.map((value) => ({ value, label: MODE_NAMES[value] }));
 
@@ -26,6 +28,8 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
   const { clock, device } = useCore();
   const { editor, stepResolver } = usePlans();
   const { openScreen, closeScreen } = useNavigator();
+  const isTwoColumn = useIsTwoColumn();
+  const hasAddedStep = useHasAddedStep(draft);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
   const steps = useStore(stepResolver)(draft.steps);
@@ -39,6 +43,10 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
     openScreen('planStep', {});
   }
 
+  function revealAddedStep(): void {
+    if (hasAddedStep && !hasErrors(errors)) scrollRef.current?.scrollToEnd();
+  }
+
   function saveDraft(): void {
     const result = editor.savePlan(draft);
     Keyboard.dismiss();
@@ -48,46 +56,56 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    style: layout.fill,
+    contentContainerStyle: styles.content,
+  } as const;
+  const fields = (
+    <>
+      <TextField
+        label="Name"
+        placeholder="Name this dinner"
+        variant="heading"
+        value={draft.name}
+        error={errors.name}
+        onChangeText={(name) => editor.updateDraft({ name })}
+      />
+      <RadioGroup
+        label="Plan mode"
+        options={MODE_OPTIONS}
+        value={draft.mode}
+        onChange={(mode) => editor.updateDraft({ mode })}
+      />
+      {eatAtMs === null ? (
+        <SetTimeButton onPress={onPickTime} />
+      ) : (
+        <PlanTimes
+          eatAtMs={eatAtMs}
+          durationMs={durationMs}
+          onPickTime={onPickTime}
+          onClearTime={() => editor.updateDraft({ eatAtWallMs: null })}
+        />
+      )}
+      <FieldError message={errors.eatAt} />
+    </>
+  );
+
   return (
     <>
-      <Animated.ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <TextField
-          label="Name"
-          placeholder="Name this dinner"
-          variant="heading"
-          value={draft.name}
-          error={errors.name}
-          onChangeText={(name) => editor.updateDraft({ name })}
-        />
-        <RadioGroup
-          label="Plan mode"
-          options={MODE_OPTIONS}
-          value={draft.mode}
-          onChange={(mode) => editor.updateDraft({ mode })}
-        />
-        {eatAtMs === null ? (
-          <SetTimeButton onPress={onPickTime} />
-        ) : (
-          <PlanTimes
-            eatAtMs={eatAtMs}
-            durationMs={durationMs}
-            onPickTime={onPickTime}
-            onClearTime={() => editor.updateDraft({ eatAtWallMs: null })}
+      <View style={styles.columns}>
+        {isTwoColumn && <ScrollView {...scrollProps}>{fields}</ScrollView>}
+        <Animated.ScrollView ref={scrollRef} onContentSizeChange={revealAddedStep} {...scrollProps}>
+          {!isTwoColumn && fields}
+          <StepList
+            mode={draft.mode}
+            steps={steps}
+            startAtMs={eatAtMs === null ? null : eatAtMs - durationMs}
+            error={errors.steps}
+            scrollRef={scrollRef}
           />
-        )}
-        <FieldError message={errors.eatAt} />
-        <StepList
-          mode={draft.mode}
-          steps={steps}
-          startAtMs={eatAtMs === null ? null : eatAtMs - durationMs}
-          error={errors.steps}
-          scrollRef={scrollRef}
-        />
-      </Animated.ScrollView>
+        </Animated.ScrollView>
+      </View>
       <View style={[layout.actionRow, styles.actions]}>
         {saveResult?.type === 'write_failed' && (
           <FieldError message="The plan couldn’t be saved. Free some storage and try again." />
@@ -109,6 +127,7 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
   content: { gap: 12, paddingHorizontal: 16, paddingBottom: 4 },
   actions: { flexDirection: 'column' },
   button: { flexGrow: 1, minWidth: '38%' },

@@ -11,16 +11,25 @@ import { Text } from '../../ui/Text';
 import { type ColorName, colors, radii } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/typography';
 import { useFormatTime } from '../schedule/useFormatTime';
+import { useLateStartMessage } from '../schedule/useLateStartMessage';
 import { isAfterToday } from '../schedule/wallTime';
 
 function LabeledTime({ label, time, color }: { label: string; time: string; color?: ColorName }) {
   const isLargeText = useIsLargeText();
+  // "10:25 PM" must fit a third of a narrow screen.
+  const size = useCore().device.is24HourClock() ? 28 : 23;
   return (
     <View style={[styles.time, isLargeText && styles.timeRow]}>
-      <Text testID={`time-${label}`} variant="heading" size={28} maxScale={1.2} color={color}>
+      <Text
+        testID={`time-${label}`}
+        variant="heading"
+        size={size}
+        maxScale={isLargeText ? 1.4 : 1}
+        color={color}
+      >
         {time}
       </Text>
-      <Text variant="caption" maxScale={1.5} color="textSecondary">
+      <Text variant="caption" maxScale={isLargeText ? 1.5 : 1} color="textSecondary">
         {label}
       </Text>
     </View>
@@ -44,12 +53,10 @@ export function PlanTimes({ eatAtMs, durationMs, onPickTime, onClearTime }: Prop
   const formatDeadline = (atMs: number, nowMs: number) => (atMs < nowMs ? 'Now' : formatTime(atMs));
   const lightTime = useTick((nowMs) => formatDeadline(startAtMs - preheatMs, nowMs));
   const startTime = useTick((nowMs) => formatDeadline(startAtMs, nowMs));
-  const isLate = useTick((nowMs) => startAtMs < nowMs);
-  const note = useTick((nowMs) => {
-    if (startAtMs < nowMs) return `Start now; dinner at ${formatTime(nowMs + durationMs)}`;
-    const isTomorrow = isAfterToday(clock.toWallMs(eatAtMs), clock.toWallMs(nowMs));
-    return `${isTomorrow ? 'Tomorrow' : 'Today'}. We’ll remind you.`;
-  });
+  const lateMessage = useLateStartMessage(eatAtMs, durationMs);
+  const isTomorrow = useTick((nowMs) =>
+    isAfterToday(clock.toWallMs(eatAtMs), clock.toWallMs(nowMs)),
+  );
   const columnStyle = !isLargeText && layout.fill;
 
   return (
@@ -61,22 +68,18 @@ export function PlanTimes({ eatAtMs, durationMs, onPickTime, onClearTime }: Prop
         <View accessible style={columnStyle}>
           <LabeledTime label="Start cooking" time={startTime} color="accent" />
         </View>
-        <Pressable
-          aria-label={`Eat at ${formatTime(eatAtMs)}`}
-          onPress={onPickTime}
-          style={[columnStyle, styles.eatAtButton]}
-        >
+        <Pressable onPress={onPickTime} style={[columnStyle, styles.eatAtButton]}>
           <LabeledTime label="Eat at" time={formatTime(eatAtMs)} />
         </Pressable>
       </View>
       <View style={[layout.row, styles.footer]}>
         <Text
-          variant={isLate ? 'smallLabel' : 'caption'}
+          variant={lateMessage ? 'smallLabel' : 'caption'}
           maxScale={1.4}
-          color={isLate ? 'flipDue' : 'textSecondary'}
+          color={lateMessage ? 'flipDue' : 'textSecondary'}
           style={styles.note}
         >
-          {note}
+          {lateMessage ?? `${isTomorrow ? 'Tomorrow' : 'Today'}. We’ll remind you.`}
         </Text>
         <Button
           label="Clear"

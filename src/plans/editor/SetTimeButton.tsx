@@ -6,15 +6,13 @@ import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { colors } from '../../ui/theme';
 
-const LABEL = 'Set a time to eat';
-
 export function SetTimeButton({ onPress }: { onPress: () => void }) {
   return (
-    <Pressable aria-label={LABEL} onPress={onPress} style={[layout.card, styles.button]}>
+    <Pressable onPress={onPress} style={[layout.card, styles.button]}>
       <Clock size={26} color={colors.accent} />
       <View style={layout.fill}>
         <Text variant="label" maxScale={1.5}>
-          {LABEL}
+          Set a time to eat
         </Text>
         <Text variant="caption" maxScale={1.5} color="textSecondary">
           Optional. We’ll tell you when to start.

@@ -20,6 +20,7 @@ import { usePlans } from '../Plans';
 import { computeDurationMs } from '../schedule/computeSchedule';
 import { useEatAtMs } from '../schedule/useEatAtMs';
 import { useFormatTime } from '../schedule/useFormatTime';
+import { useLateStartMessage } from '../schedule/useLateStartMessage';
 import { formatMinutes, isAfterToday } from '../schedule/wallTime';
 import { Thumbnails } from './Thumbnails';
 import { usePlanActions } from './usePlanActions';
@@ -34,11 +35,12 @@ function PlanStatus({ plan, durationMs, isRunning }: StatusProps) {
   const { clock } = useCore();
   const formatTime = useFormatTime();
   const eatAtMs = useEatAtMs(plan);
+  const lateMessage = useLateStartMessage(eatAtMs, durationMs);
   const status = useTick((nowMs) => {
     if (isRunning) return 'Running';
     if (eatAtMs === null || eatAtMs <= nowMs) return null;
+    if (lateMessage !== null) return lateMessage;
     const startAtMs = eatAtMs - durationMs;
-    if (startAtMs < nowMs) return `Start now; dinner at ${formatTime(nowMs + durationMs)}`;
     const isTomorrow = isAfterToday(clock.toWallMs(startAtMs), clock.toWallMs(nowMs));
     return `Start ${isTomorrow ? 'tomorrow ' : ''}at ${formatTime(startAtMs)}`;
   });

@@ -76,8 +76,8 @@ export function DinnerReady({ run, onDone }: { run: PlanRun; onDone: () => void 
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
-  column: { flex: 1, justifyContent: 'center' },
+  columns: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  column: { flex: 1, maxWidth: 500, justifyContent: 'center' },
   board: { flex: 4, minHeight: 180, justifyContent: 'flex-end', padding: 16 },
   summary: { flexGrow: 1, flexShrink: 1 },
   compactText: { flexGrow: 0 },

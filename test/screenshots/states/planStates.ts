@@ -1,4 +1,5 @@
 import {
+  addStep,
   COOKOUT,
   editPlan,
   openNewPlan,
@@ -79,10 +80,11 @@ export const planStates: ScreenStates = {
   'plan-editor-invalid': buildState(openNewPlan, 'Save'),
   'plan-editor-together': buildState(editCookout),
   'plan-editor-12-hour': { ...buildState(editCookout), query: { hours: '12' } },
+  'plan-editor-step-added': buildState(editCookout, (app) => addStep(app, 'Asparagus')),
   'plan-editor-sequential': buildState(editSupper),
   'plan-editor-late': buildState((app) => editPlan(app, PARTY)),
   'plan-editor-locked': buildState(seedRevokedPlan, /^Fish night/, 'Save'),
-  'plan-editor-time': buildState(editCookout, 'Eat at 19:00'),
+  'plan-editor-time': buildState(editCookout, /Eat at/),
   'plan-editor-step': buildState(editSupper, /^Steak/),
   'plan-run-cooking': buildState(
     runSupper,
@@ -102,13 +104,10 @@ export const planStates: ScreenStates = {
   'plan-run-put-on': buildState(putThreeFoodsOn, skipSeconds(63)),
   'plan-run-together': buildState(putThreeFoodsOn, skipSeconds(60), 'It’s on', skipSeconds(40)),
   'plan-run-abandon': buildState(runSupper, 'More', 'Abandon plan'),
-  'plan-run-dinner': buildState(
-    runSupper,
-    cookStep(240),
-    cookStep(300),
-    cookStep(240),
-    skipSeconds(6),
-  ),
+  'plan-run-dinner': {
+    hasMotion: true,
+    ...buildState(runSupper, cookStep(240), cookStep(300), cookStep(240), skipSeconds(6)),
+  },
   'plan-run-dinner-resting': buildState(
     (app) => runPlan(app, { name: 'Steak night', steps: [{ foodId: 'ribeye', quantity: 2 }] }),
     cookStep(240),
