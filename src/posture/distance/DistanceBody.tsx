@@ -8,8 +8,8 @@ import { AlarmButtons } from './AlarmButtons';
 import { EventIllustration } from './EventIllustration';
 import { useDistanceLayout } from './useDistanceLayout';
 
-/** The headline's glyph height, as a fraction of the screen's height. */
-const HEADLINE_FRACTIONS = { landscape: 0.56, portrait: 0.22 };
+/** The headline's glyph height, as a fraction of the screen's short side. */
+const HEADLINE_FRACTIONS = { landscape: 0.56, portrait: 0.42 };
 /** Lets "12:00" keep its height on a landscape screen as square as 6:5. */
 const COUNTDOWN_MIN_SCALE_X = 0.6;
 const KEYWORD_MIN_SCALE_X = 0.8;
@@ -18,12 +18,12 @@ const GAP = 12;
 
 /** The countdown, or the keyword with its button, beside or above the food. */
 export function DistanceBody({ batch }: { batch: EventBatch }) {
-  const { isLandscape, screenHeight, contentWidth, scale } = useDistanceLayout();
+  const { isLandscape, shortSide, contentWidth, scale } = useDistanceLayout();
   const [event] = batch;
   const { keyword, color } = EVENT_APPEARANCES[event.kind];
   const hasButton = isActionable(event);
   const gap = GAP * scale;
-  const maxHeight = screenHeight * HEADLINE_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
+  const maxHeight = shortSide * HEADLINE_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
 
   return (
     <View style={[styles.body, isLandscape && styles.landscapeBody, { gap, paddingVertical: gap }]}>

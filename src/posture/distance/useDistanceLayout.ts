@@ -12,7 +12,7 @@ export function useDistanceLayout() {
   const padding = useSafeAreaPadding(MARGIN * scale);
   return {
     isLandscape: width > height,
-    screenHeight: height,
+    shortSide,
     contentWidth: width - padding.paddingLeft - padding.paddingRight,
     /** Multiplies the sizes of text, buttons and gaps. */
     scale,
