@@ -104,10 +104,13 @@ export const planStates: ScreenStates = {
   'plan-run-put-on': buildState(putThreeFoodsOn, skipSeconds(63)),
   'plan-run-together': buildState(putThreeFoodsOn, skipSeconds(60), 'It’s on', skipSeconds(40)),
   'plan-run-abandon': buildState(runSupper, 'More', 'Abandon plan'),
-  'plan-run-dinner': {
-    hasMotion: true,
-    ...buildState(runSupper, cookStep(240), cookStep(300), cookStep(240), skipSeconds(6)),
-  },
+  'plan-run-dinner': buildState(
+    runSupper,
+    cookStep(240),
+    cookStep(300),
+    cookStep(240),
+    skipSeconds(6),
+  ),
   'plan-run-dinner-resting': buildState(
     (app) => runPlan(app, { name: 'Steak night', steps: [{ foodId: 'ribeye', quantity: 2 }] }),
     cookStep(240),
