@@ -1,4 +1,4 @@
-import { createRandom } from './toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
 import { drawSkewer } from './toolkit/garnishes';
 import { FINE_SEAR, POULTRY, SMOOTH_SKIN } from './toolkit/materials';

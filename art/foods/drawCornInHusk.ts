@@ -1,4 +1,4 @@
-import { createRandom } from './toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { createTube } from './toolkit/createTube';
 import { drawCob } from './toolkit/drawCob';
 import { drawHusk } from './toolkit/drawHusk';

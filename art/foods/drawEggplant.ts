@@ -1,4 +1,4 @@
-import { createRandom } from './toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { createTube } from './toolkit/createTube';
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
 import { BAR_SEAR, LEAF, SLICE } from './toolkit/materials';

@@ -1,4 +1,4 @@
-import { createRandom } from './toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
 import { BAR_SEAR, SLICE } from './toolkit/materials';
 import { fillPath, strokePath } from './toolkit/paint';

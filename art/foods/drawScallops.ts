@@ -1,4 +1,4 @@
-import { createRandom } from './toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
 import { BONE, FINE_SEAR, FISH } from './toolkit/materials';
 import { carveGroove, fillPath, strokePath } from './toolkit/paint';

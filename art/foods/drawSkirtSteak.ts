@@ -1,4 +1,4 @@
-import { createRandom } from './toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import type { FoodLayer, PickColor } from './toolkit/FoodLayer';
 import { BAR_SEAR, MEAT } from './toolkit/materials';
 import { carveGroove, fillPath, raiseArea, strokePath } from './toolkit/paint';

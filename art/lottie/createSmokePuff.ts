@@ -1,4 +1,4 @@
-import { createRandom } from '../foods/toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import type { Random } from '../scene/Random';
 import { createAnimation, type Layer } from './createAnimation';
 import { createSoftDisc } from './shape';

@@ -1,3 +1,3 @@
-import type { createRandom } from '../foods/toolkit/createRandom';
+import type { createRandom } from '../../scripts/createRandom';
 
 export type Random = ReturnType<typeof createRandom>;

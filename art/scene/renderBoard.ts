@@ -1,7 +1,7 @@
 import type { Sharp } from 'sharp';
 import { mixColors, scaleColor, type Rgb } from './color';
 import { computeDiffuseLight } from './computeDiffuseLight';
-import { createRandom } from '../foods/toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { drawRosemary } from './drawRosemary';
 import { smoothStep } from '../foods/renderer/interpolation';
 import { sampleSeededFractalNoise, sampleSeededNoise } from './seededNoise';

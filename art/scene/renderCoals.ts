@@ -2,7 +2,7 @@ import type { Sharp } from 'sharp';
 import { addColors, scaleColor, type Rgb } from './color';
 import { computeDiffuseLight } from './computeDiffuseLight';
 import { createLump, type LumpSurface } from './createLump';
-import { createRandom } from '../foods/toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import type { Random } from './Random';
 import { mixValues, smoothStep } from '../foods/renderer/interpolation';
 import { sampleSeededFractalNoise, sampleSeededNoise } from './seededNoise';

@@ -1,5 +1,5 @@
 import type { Sharp } from 'sharp';
-import { createRandom } from '../foods/toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { smoothStep } from '../foods/renderer/interpolation';
 import { renderPixels } from './renderPixels';
 

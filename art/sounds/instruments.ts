@@ -1,4 +1,4 @@
-import { createRandom } from '../foods/toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { getNoteFrequencyHz, type Note } from './getNoteFrequencyHz';
 import { applyFades, createSignal, SAMPLE_RATE_HZ, type Signal } from './signal';
 

@@ -10,7 +10,7 @@ import { createPreviewAudio } from './createPreviewAudio';
 import { computeViewport, DEVICE_NAMES } from './devices';
 import { openPreviewDatabase } from './openPreviewDatabase';
 import { PreviewTimePicker } from './PreviewTimePicker';
-import { createRandom } from '../../art/foods/toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { createFaultyDatabase } from '../FaultyDatabase';
 
 const MIN_FRAME_WINDOW = { width: 1000, height: 600 };

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createRandom } from '../../art/foods/toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { pickDish } from '../../src/game/round/menu';
 import { createRound, ROUND_DURATION_MS } from '../../src/game/round/Round';
 import { advanceRound, applyRoundEvent } from '../../src/game/round/roundMachine';

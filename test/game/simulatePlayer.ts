@@ -1,4 +1,4 @@
-import { createRandom } from '../../art/foods/toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { createRound, ROUND_DURATION_MS } from '../../src/game/round/Round';
 import { advanceRound, applyRoundEvent } from '../../src/game/round/roundMachine';
 

@@ -1,4 +1,4 @@
-import { createRandom } from '../../art/foods/toolkit/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { createFakeAlarmSystem } from '../../dev/alarms/FakeAlarmSystem';
 import { createFakePackStore } from '../../dev/FakePackStore';
 import { createServices } from '../../src/app/createServices';

@@ -1,4 +1,4 @@
-import { createRandom } from './createRandom';
+import { createRandom } from '../../../scripts/createRandom';
 import type { FoodLayer } from './FoodLayer';
 import { BAR_SEAR, MINCE } from './materials';
 import { fillPath, strokePath } from './paint';

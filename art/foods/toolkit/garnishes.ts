@@ -1,4 +1,4 @@
-import { createRandom } from './createRandom';
+import { createRandom } from '../../../scripts/createRandom';
 import { createTube } from './createTube';
 import type { FoodLayer, PickColor } from './FoodLayer';
 import { BONE, LEAF, SLICE } from './materials';

@@ -1,4 +1,4 @@
-import { createRandom } from './createRandom';
+import { createRandom } from '../../../scripts/createRandom';
 import { fillPath } from './paint';
 import { createList, movePoint, type Point, repeatSvg, traceLine } from './paths';
 
