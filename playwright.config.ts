@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/findChromium';
 
-// Each port has its own directories, so that several runs can share a checkout.
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 const outputDirectory = `build/browser-${port}`;
 const viteOptions = `--outDir ../${outputDirectory}/preview --logLevel error`;

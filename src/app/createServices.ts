@@ -52,7 +52,7 @@ export function createServices(platform: Platform) {
     eventQueue,
     alarms,
     posture: createPostureStore(core, platform.postureSensor),
-    game: createGame({ core, catalog, grill, alarms, generateRandom: platform.generateRandom }),
+    game: createGame({ core, grill, alarms, generateRandom: platform.generateRandom }),
     fontScale: platform.fontScale,
     pickers: { TimePicker: platform.TimePicker },
   };

@@ -14,6 +14,8 @@ export interface CookTime {
   sideMs: number;
   flipsRequired: number;
   totalMs: number;
+  /** The user's adjustment that the durations include. */
+  timePercent: number;
 }
 
 export function computeCookTime(
@@ -24,5 +26,5 @@ export function computeCookTime(
   const { secondsPerSide, flipsRequired } = food;
   const catalogSideMs = (secondsPerSide[thickness] ?? secondsPerSide.medium) * SECOND_MS;
   const sideMs = Math.round((catalogSideMs * DONENESS_FACTORS[doneness] * timePercent) / 100);
-  return { sideMs, flipsRequired, totalMs: sideMs * (flipsRequired + 1) };
+  return { sideMs, flipsRequired, totalMs: sideMs * (flipsRequired + 1), timePercent };
 }

@@ -1,6 +1,5 @@
 import type { Alarms } from '../alarms/Alarms';
 import { includesAlarm } from '../alarms/DueAlarm';
-import type { Catalog } from '../catalog/Catalog';
 import type { Core } from '../core/Core';
 import { createRequiredContext } from '../core/createRequiredContext';
 import { createDeadlineTimer } from '../core/DeadlineTimer';
@@ -27,7 +26,6 @@ export interface Game {
 
 interface Dependencies {
   core: Core;
-  catalog: Catalog;
   grill: Grill;
   alarms: Alarms;
   generateRandom: () => number;

@@ -79,13 +79,14 @@ export function createGrillItems(core: Core, catalog: Catalog, undo: Undo) {
     if (slotIndex === null) return null;
     const food = catalog.getFood(selection.foodId);
     const atMs = options.atMs ?? clock.getNowMs();
+    const cookTime = options.cookTime ?? catalog.getCookTime(selection);
     const item = {
       id: generateUuid(),
       ...pickSelection(selection),
-      ...createItemTimer(options.cookTime ?? catalog.getCookTime(selection), atMs),
+      ...createItemTimer(cookTime, atMs),
       slotIndex,
       restMs: options.restMs ?? food.restSeconds * SECOND_MS,
-      timePercent: catalog.timeAdjustments.getTimePercent(food),
+      timePercent: cookTime.timePercent,
     };
     undo.withdrawOffer();
     saveItem(options.shouldStart ? applyItemEvent(item, 'START', atMs) : item);

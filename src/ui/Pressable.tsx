@@ -12,11 +12,12 @@ interface Props extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button role, and a look for the pressed and disabled states. */
 export function Pressable({ style, disabled, ...pressableProps }: Props) {
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <NativePressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -123,3 +123,10 @@ it.each([
   await app.savePlan(STEPS, { eatAtWallMs: new Date(`${date}T${eatAt}`).getTime() });
   expect(app.listAlarmTimes(/Start/)).toEqual([`${expected} Start cooking`]);
 });
+
+it('puts a due "Light the grill" before the countdown of a run that was started early', async () => {
+  app = await launchPlanApp();
+  await app.runPlan(['sausages'], { mode: 'together', eatAt: '19:00' });
+  await app.advanceTo('18:25');
+  expect(app.listEventKinds()).toEqual(['light_grill', 'put_on']);
+});

@@ -194,3 +194,12 @@ it('continues a run whose pack is revoked', async () => {
   takeOffFirstItem();
   expect(app.listGrillFoods()).toEqual(['lamb_chop']);
 });
+
+it('gives a step the time adjustment that its cook time was computed with', async () => {
+  app = await launchPlanApp();
+  await app.runPlan(['steak', 'steak']);
+  const { catalog, grill } = app.services;
+  catalog.timeAdjustments.setTimePercent(catalog.getFood('steak'), 110);
+  grill.items.takeOffItem(app.getFirstItem().id);
+  expect(app.getFirstItem()).toMatchObject({ sideTargetMs: 240_000, timePercent: 100 });
+});

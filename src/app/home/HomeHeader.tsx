@@ -5,20 +5,15 @@ import { AlarmNotice } from '../../alarms/AlarmNotice';
 import { useCore } from '../../core/Core';
 import { useNavigator } from '../../core/ScreenContext';
 import { useStore } from '../../core/Store';
+import { ModeToggle } from '../../game/ModeToggle';
 import { usePlans } from '../../plans/Plans';
 import { useSettings } from '../../settings/Settings';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Pressable } from '../../ui/Pressable';
-import { RadioGroup } from '../../ui/RadioGroup';
 import { Text } from '../../ui/Text';
 import { colors, radii, sizes } from '../../ui/theme';
-
-const MODES = [
-  { value: 'real_time', label: 'Real-Time' },
-  { value: 'game', label: 'Game' },
-] as const;
 
 /** The mode toggle, the units chip, the Plan and Distance View buttons, and any warnings. */
 export function HomeHeader() {
@@ -32,13 +27,7 @@ export function HomeHeader() {
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <RadioGroup
-          label="Mode"
-          options={MODES}
-          value="real_time"
-          maxScale={1}
-          onChange={(mode) => mode === 'game' && openScreen('game', {})}
-        />
+        <ModeToggle mode="real_time" onSwitch={() => openScreen('game', {})} />
         <View style={layout.fill} />
         <Pressable
           aria-label={`°${units}, switch to °${otherUnits}`}

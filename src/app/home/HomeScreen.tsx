@@ -6,12 +6,11 @@ import { UpcomingEvents } from '../../grill/home/UpcomingEvents';
 import { Hinge } from '../../posture/Hinge';
 import { useFoldLayout } from '../../posture/useFoldLayout';
 import { Screen } from '../../ui/Screen';
-import { useIsTwoColumn } from '../../ui/useIsTwoColumn';
+import { sidebarStyle, useHasSidebar } from '../../ui/sidebar';
 import { HomeHeader } from './HomeHeader';
 import { HomeLid } from './HomeLid';
 import { SideShelf } from './SideShelf';
 
-const MIN_TABLET_WIDTH = 740;
 const MIN_WIDE_FOLDABLE_WIDTH = 600;
 const SPACING = 8;
 
@@ -20,7 +19,7 @@ export function HomeScreen() {
   const { width } = useSafeAreaFrame();
   const fold = useFoldLayout();
   const isWideFoldable = fold !== null && width >= MIN_WIDE_FOLDABLE_WIDTH;
-  const hasSidebar = (useIsTwoColumn() || width >= MIN_TABLET_WIDTH) && fold === null;
+  const hasSidebar = useHasSidebar() && fold === null;
   const isSingleColumn = fold === null && !hasSidebar;
   return (
     <Screen isFullWidth>
@@ -38,7 +37,7 @@ export function HomeScreen() {
         {isSingleColumn && <GrillControls />}
         {isWideFoldable && <SideShelf />}
         {hasSidebar && (
-          <View style={styles.sidebar}>
+          <View style={sidebarStyle}>
             <HomeHeader />
             <UpcomingEvents />
             <GrillControls />
@@ -52,7 +51,6 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING, padding: SPACING },
   columns: { flexDirection: 'row' },
-  sidebar: { width: '32%', minWidth: 312, maxWidth: 380, gap: SPACING },
   // zIndex draws the lid's smoke over the hinge and the grate.
   upperPane: { zIndex: 1, paddingHorizontal: SPACING },
   lowerPane: { paddingTop: 0 },

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RouteParams } from '../../core/Navigator';
-import { useIsFocused, useNavigator } from '../../core/ScreenContext';
+import { useAutoClose, useNavigator } from '../../core/ScreenContext';
 import { useStore } from '../../core/Store';
 import { PAID_PACKS } from '../../packs/FoodPack';
 import { usePacks } from '../../packs/Packs';
@@ -18,7 +18,6 @@ import { PackSelector } from './PackSelector';
 export function PacksScreen({ packId }: RouteParams['packs']) {
   const { paidPacks, refreshPacks } = usePacks();
   const { closeScreen } = useNavigator();
-  const isFocused = useIsFocused();
   const isTwoColumn = useIsTwoColumn();
   const isLargeText = useIsLargeText();
   const packs = useStore(paidPacks);
@@ -28,12 +27,9 @@ export function PacksScreen({ packId }: RouteParams['packs']) {
   if (!pack) throw new RangeError(`packId must be a paid pack, received ${selectedPackId}`);
 
   const isSinglePack = packId !== undefined;
-  const shouldClose = isSinglePack && pack.status === 'owned' && isFocused;
 
   useEffect(() => void refreshPacks(), [refreshPacks]);
-  useEffect(() => {
-    if (shouldClose) closeScreen();
-  }, [shouldClose, closeScreen]);
+  useAutoClose(isSinglePack && pack.status === 'owned');
 
   return (
     <Screen isFullWidth={isTwoColumn}>

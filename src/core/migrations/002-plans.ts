@@ -38,6 +38,7 @@ export const plansSchema = [
     sideMs INTEGER NOT NULL,
     flipsRequired INTEGER NOT NULL,
     totalMs INTEGER NOT NULL,
+    timePercent INTEGER NOT NULL,
     restMs INTEGER NOT NULL,
     itemId TEXT,
     startedAtMs INTEGER,

@@ -8,8 +8,9 @@ import type { CookEventSource, QueuedEvent } from './CookEvent';
 import { EVENT_APPEARANCES, joinSubjects } from './eventAppearances';
 
 /** Lower is more urgent. Plan reminders never hide food that is on the grill. */
-function getPriority({ kind, isDue }: QueuedEvent): number {
-  if (kind === 'light_grill' || kind === 'start_plan') return 5;
+function getPriority({ kind, isDue }: QueuedEvent, hasItems: boolean): number {
+  const isReminder = kind === 'light_grill' || kind === 'start_plan';
+  if (isReminder && hasItems) return 5;
   if (kind === 'resume') return 4;
   if (kind === 'overdone') return 0;
   if (isDue) return 1;
@@ -40,10 +41,15 @@ export function createEventQueue(core: Core, undo: Undo, sources: CookEventSourc
 
   function updateEvents(): void {
     const nowMs = core.clock.getNowMs();
-    const sortedEvents = sources
-      .flatMap((source) => source.get())
+    const allEvents = sources.flatMap((source) => source.get());
+    const hasItems = allEvents.some(({ itemId }) => itemId !== undefined);
+    const sortedEvents = allEvents
       .map((event) => ({ ...event, isDue: event.dueAtMs !== null && event.dueAtMs <= nowMs }))
-      .sort((a, b) => getPriority(a) - getPriority(b) || (a.dueAtMs ?? 0) - (b.dueAtMs ?? 0));
+      .sort(
+        (a, b) =>
+          getPriority(a, hasItems) - getPriority(b, hasItems) ||
+          (a.dueAtMs ?? 0) - (b.dueAtMs ?? 0),
+      );
     const deadlinesMs = sortedEvents.flatMap(({ dueAtMs }) => dueAtMs ?? []);
 
     timer.scheduleEarliest(deadlinesMs.filter((dueAtMs) => dueAtMs > nowMs));

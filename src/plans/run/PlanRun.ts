@@ -21,6 +21,7 @@ export const runStepSchema = foodSelectionSchema.extend({
   sideMs: z.int().positive(),
   flipsRequired: z.int().positive(),
   totalMs: z.int().positive(),
+  timePercent: z.int().positive(),
   restMs: z.int().nonnegative(),
   /** The step's grill item. It and `startedAtMs` are null until the step is put on. */
   itemId: z.string().nullable(),
@@ -56,6 +57,7 @@ export function createPlanRun(plan: Plan, steps: TimedStep[], atMs: number): Pla
       sideMs: step.sideMs,
       flipsRequired: step.flipsRequired,
       totalMs: step.totalMs,
+      timePercent: step.timePercent,
       restMs: step.restMs,
       itemId: null,
       startedAtMs: null,

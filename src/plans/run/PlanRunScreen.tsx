@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useCore } from '../../core/Core';
-import { useIsFocused, useNavigator } from '../../core/ScreenContext';
+import { useAutoClose } from '../../core/ScreenContext';
 import { useStore } from '../../core/Store';
 import { throttleTaps } from '../../core/throttleTaps';
 import { Screen } from '../../ui/Screen';
@@ -11,17 +11,13 @@ import { RunningPlan } from './RunningPlan';
 export function PlanRunScreen() {
   const { clock } = useCore();
   const { runner, endRun } = usePlans();
-  const { closeScreen } = useNavigator();
   const run = useStore(runner);
   // One throttle for all buttons: a tap can replace its button with the next step's, or with Done.
   const [performAction] = useState(() =>
     throttleTaps(clock.getNowMs, (action: () => void) => action()),
   );
 
-  const shouldClose = useIsFocused() && run === null;
-  useEffect(() => {
-    if (shouldClose) closeScreen();
-  }, [shouldClose, closeScreen]);
+  useAutoClose(run === null);
 
   if (run === null) return <Screen>{null}</Screen>;
   return run.state === 'finished' ? (

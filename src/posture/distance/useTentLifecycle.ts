@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useNavigator } from '../../core/ScreenContext';
+import { useAutoClose } from '../../core/ScreenContext';
 import { useStoreSelector } from '../../core/Store';
 import { usePostureStore } from '../PostureStore';
 
@@ -9,11 +9,10 @@ import { usePostureStore } from '../PostureStore';
  */
 export function useTentLifecycle(isOpenedByPosture: boolean): void {
   const store = usePostureStore();
-  const { closeScreen } = useNavigator();
   const isTent = useStoreSelector(store, ({ posture }) => posture === 'tent');
 
   useEffect(() => {
     if (isTent) store.isTentHandled.set(true);
-    else if (isOpenedByPosture) closeScreen();
-  }, [store, isTent, isOpenedByPosture, closeScreen]);
+  }, [store, isTent]);
+  useAutoClose(isOpenedByPosture && !isTent);
 }
