@@ -51,6 +51,8 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended, importConfigs.typescript],
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': ['error', { 'prefer-inline': true }],
+      'import-x/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import-x/no-restricted-paths': ['error', { zones: restrictedZones }],
     },
   },

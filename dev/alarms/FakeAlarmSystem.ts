@@ -20,8 +20,6 @@ interface Options {
   isAppInForeground: () => boolean;
 }
 
-export type FakeAlarmSystem = ReturnType<typeof createFakeAlarmSystem>;
-
 /** Stands in for the native module and the operating system, under the production alarm adapters. */
 export function createFakeAlarmSystem({ os, clock, isAppInForeground }: Options) {
   const permissions = {

@@ -1,3 +1,4 @@
+import { createRandom } from '../../scripts/createRandom';
 import { createServices } from '../../src/app/createServices';
 import type { AppState } from '../../src/core/Device';
 import { createEmitter } from '../../src/core/Emitter';
@@ -6,12 +7,11 @@ import { createFakeAlarmSystem, OPERATING_SYSTEMS } from '../alarms/FakeAlarmSys
 import { createFakeClock } from '../FakeClock';
 import { createFakePackStore, STORE_BEHAVIORS } from '../FakePackStore';
 import { createFakePostureSensor, FAKE_POSTURES } from '../FakePostureSensor';
+import { createFaultyDatabase } from '../FaultyDatabase';
 import { createPreviewAudio } from './createPreviewAudio';
 import { computeViewport, DEVICE_NAMES } from './devices';
 import { openPreviewDatabase } from './openPreviewDatabase';
 import { PreviewTimePicker } from './PreviewTimePicker';
-import { createRandom } from '../../scripts/createRandom';
-import { createFaultyDatabase } from '../FaultyDatabase';
 
 const MIN_FRAME_WINDOW = { width: 1000, height: 600 };
 const query = new URLSearchParams(location.search);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Storage } from '../core/Storage';
 import { createTableStore } from '../core/TableStore';
 import type { QueuedAlarmAction } from './Alarm';
@@ -16,7 +16,7 @@ export function createActionQueue(
   const appliedIds = createTableStore(
     storage,
     'applied_alarm_actions',
-    z.object({ id: z.string() }),
+    v.object({ id: v.string() }),
   );
 
   return {

@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { integerSchema } from '../core/schemas';
 import type { Storage } from '../core/Storage';
 import { createTableStore } from '../core/TableStore';
 import type { AlarmGroup } from './Alarm';
@@ -7,9 +8,7 @@ import type { DueAlarm } from './DueAlarm';
 /** Absorbs the rounding differences between native follow-ups and the timers. */
 const TOLERANCE_MS = 100;
 
-const entrySchema = z.object({ id: z.string(), alertedAtMs: z.int() });
-
-export type AlertLog = ReturnType<typeof createAlertLog>;
+const entrySchema = v.object({ id: v.string(), alertedAtMs: integerSchema });
 
 /** When the user was last alerted about each group, by the app or by the operating system. */
 export function createAlertLog(storage: Storage) {

@@ -1,6 +1,7 @@
-import type { ComponentType } from 'react';
+import { type ComponentType, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useCore } from '../core/Core';
 import type { Navigator, RouteName } from '../core/Navigator';
 import {
   IsFocusedContext,
@@ -20,8 +21,6 @@ import type { Services } from './createServices';
 import { ErrorBoundary } from './ErrorBoundary';
 import { SCREENS } from './screens';
 import { ServicesProvider } from './ServicesProvider';
-import { memo } from 'react';
-import { useCore } from '../core/Core';
 
 interface Route {
   routeName: RouteName;

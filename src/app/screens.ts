@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import grillIcon from '../../assets/tabs/grill.png';
+import plansIcon from '../../assets/tabs/plans.png';
+import settingsIcon from '../../assets/tabs/settings.png';
 import { FoodEditorScreen } from '../catalog/editor/FoodEditorScreen';
 import type { RouteName, RouteParams } from '../core/Navigator';
 import { GameScreen } from '../game/GameScreen';
@@ -13,9 +16,6 @@ import { HomeScreen } from './home/HomeScreen';
 import { PacksScreen } from './packs/PacksScreen';
 import { AboutScreen } from './settings/AboutScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
-import grillIcon from '../../assets/tabs/grill.png';
-import plansIcon from '../../assets/tabs/plans.png';
-import settingsIcon from '../../assets/tabs/settings.png';
 
 /** `sheet` is a transparent modal. `landscape` is a modal without a status bar. */
 export type Presentation = 'tab' | 'push' | 'modal' | 'sheet' | 'landscape';

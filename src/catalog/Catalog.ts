@@ -1,6 +1,7 @@
-import type { ZodType } from 'zod';
+import * as v from 'valibot';
 import type { Core } from '../core/Core';
 import { createRequiredContext } from '../core/createRequiredContext';
+import type { Schema } from '../core/schemas';
 import { deriveStore } from '../core/Store';
 import { createTableStore } from '../core/TableStore';
 import { isPackUnlocked } from '../packs/FoodPack';
@@ -63,8 +64,11 @@ export function createCatalog({ storage }: Core, { ownedPacks }: Packs) {
       return computeCookTime(food, selection, timeAdjustments.getTimePercent(food));
     },
     /** Extends a row schema to reject an unknown `foodId`, so that `getFood` cannot throw later. */
-    requireKnownFood<Row extends FoodSelection>(schema: ZodType<Row>): ZodType<Row> {
-      return schema.refine(({ foodId }) => findFood(foodId), 'foodId must be in the catalog');
+    requireKnownFood<Row extends FoodSelection>(schema: Schema<Row>): Schema<Row> {
+      return v.pipe(
+        schema,
+        v.check(({ foodId }) => findFood(foodId) !== undefined, 'foodId must be in the catalog'),
+      );
     },
   };
 }

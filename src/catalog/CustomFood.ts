@@ -1,5 +1,5 @@
-import { z } from 'zod';
-import { sqlBooleanSchema } from '../core/TableStore';
+import * as v from 'valibot';
+import { buildIntegerSchema, sqlBooleanSchema } from '../core/schemas';
 import { FREE_PACK_ID } from '../packs/FoodPack';
 import { categorySchema, type Food, safetyClassSchema } from './Food';
 
@@ -8,21 +8,21 @@ export const MAX_SIDE_SECONDS = 3600;
 export const MAX_FLIPS = 3;
 export const MAX_REST_MINUTES = 30;
 
-export const customFoodSchema = z.object({
-  id: z.string(),
-  name: z.string().min(1),
+export const customFoodSchema = v.object({
+  id: v.string(),
+  name: v.pipe(v.string(), v.nonEmpty()),
   category: categorySchema,
   safetyClass: safetyClassSchema,
-  secondsPerSide: z.int().min(MIN_SIDE_SECONDS).max(MAX_SIDE_SECONDS),
-  flipsRequired: z.int().min(1).max(MAX_FLIPS),
-  restMinutes: z.int().min(0).max(MAX_REST_MINUTES),
-  artId: z.string(),
+  secondsPerSide: buildIntegerSchema(MIN_SIDE_SECONDS, MAX_SIDE_SECONDS),
+  flipsRequired: buildIntegerSchema(1, MAX_FLIPS),
+  restMinutes: buildIntegerSchema(0, MAX_REST_MINUTES),
+  artId: v.string(),
   /** A deleted food keeps its row, because plans and timers may still refer to it. */
   isDeleted: sqlBooleanSchema,
 });
 
 /** A food that the user created. */
-export type CustomFood = z.infer<typeof customFoodSchema>;
+export type CustomFood = v.InferOutput<typeof customFoodSchema>;
 
 export function convertCustomFood(customFood: CustomFood): Food {
   const { id, name, category, safetyClass, flipsRequired, artId } = customFood;

@@ -1,9 +1,21 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import {
+  buildIntegerSchema,
+  nonNegativeIntegerSchema,
+  positiveIntegerSchema,
+} from '../core/schemas';
 
-export const categorySchema = z.enum(['beef', 'poultry', 'pork', 'seafood', 'vegetable', 'other']);
-export const thicknessSchema = z.enum(['thin', 'medium', 'thick']);
-export const donenessSchema = z.enum(['rare', 'medium_rare', 'medium', 'well_done', 'done']);
-export const safetyClassSchema = z.enum([
+export const categorySchema = v.picklist([
+  'beef',
+  'poultry',
+  'pork',
+  'seafood',
+  'vegetable',
+  'other',
+]);
+export const thicknessSchema = v.picklist(['thin', 'medium', 'thick']);
+export const donenessSchema = v.picklist(['rare', 'medium_rare', 'medium', 'well_done', 'done']);
+export const safetyClassSchema = v.picklist([
   'whole_cut',
   'poultry',
   'minced_meat',
@@ -14,38 +26,38 @@ export const safetyClassSchema = z.enum([
   'vegetarian',
 ]);
 
-export const foodSchema = z.object({
-  id: z.string(),
-  name: z.string(),
+export const foodSchema = v.object({
+  id: v.string(),
+  name: v.string(),
   /** Other names that the search matches. */
-  aliases: z.array(z.string()),
+  aliases: v.array(v.string()),
   category: categorySchema,
-  packId: z.string(),
+  packId: v.string(),
   /** The id of the bundled food whose illustration is shown. */
-  artId: z.string(),
+  artId: v.string(),
   /** `thin` and `thick` are null when the food does not come in that thickness. */
-  secondsPerSide: z.object({
-    thin: z.int().positive().nullable(),
-    medium: z.int().positive(),
-    thick: z.int().positive().nullable(),
+  secondsPerSide: v.object({
+    thin: v.nullable(positiveIntegerSchema),
+    medium: positiveIntegerSchema,
+    thick: v.nullable(positiveIntegerSchema),
   }),
   /** Empty when thickness does not apply. */
-  thicknessMm: z.partialRecord(thicknessSchema, z.number().positive()),
-  flipsRequired: z.int().min(1).max(3),
-  donenessTargets: z.array(donenessSchema).min(1),
+  thicknessMm: v.record(thicknessSchema, positiveIntegerSchema),
+  flipsRequired: buildIntegerSchema(1, 3),
+  donenessTargets: v.pipe(v.array(donenessSchema), v.nonEmpty()),
   defaultDoneness: donenessSchema,
   /** A bundled food has an entry for each of `donenessTargets`. */
-  targetTempC: z.partialRecord(donenessSchema, z.number()),
-  restSeconds: z.int().nonnegative(),
+  targetTempC: v.record(donenessSchema, v.number()),
+  restSeconds: nonNegativeIntegerSchema,
   safetyClass: safetyClassSchema,
-  heat: z.enum(['low', 'medium', 'high']),
-  tip: z.string(),
+  heat: v.picklist(['low', 'medium', 'high']),
+  tip: v.string(),
   /** How the food looks when it is ready, for food that is not judged by temperature. */
-  visualCue: z.string().nullable(),
+  visualCue: v.nullable(v.string()),
 });
 
-export type Category = z.infer<typeof categorySchema>;
-export type Thickness = z.infer<typeof thicknessSchema>;
-export type Doneness = z.infer<typeof donenessSchema>;
-export type SafetyClass = z.infer<typeof safetyClassSchema>;
-export type Food = z.infer<typeof foodSchema>;
+export type Category = v.InferOutput<typeof categorySchema>;
+export type Thickness = v.InferOutput<typeof thicknessSchema>;
+export type Doneness = v.InferOutput<typeof donenessSchema>;
+export type SafetyClass = v.InferOutput<typeof safetyClassSchema>;
+export type Food = v.InferOutput<typeof foodSchema>;

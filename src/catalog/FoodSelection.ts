@@ -1,19 +1,20 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { buildIntegerSchema } from '../core/schemas';
 import { donenessSchema, type Food, thicknessSchema } from './Food';
 
 export const MAX_QUANTITY = 99;
 const MAX_LABEL_LENGTH = 20;
 
 /** A food with the user's options. Grill items, plan steps and recent foods all extend it. */
-export const foodSelectionSchema = z.object({
-  foodId: z.string(),
+export const foodSelectionSchema = v.object({
+  foodId: v.string(),
   thickness: thicknessSchema,
   doneness: donenessSchema,
-  quantity: z.int().min(1).max(MAX_QUANTITY),
-  label: z.string(),
+  quantity: buildIntegerSchema(1, MAX_QUANTITY),
+  label: v.string(),
 });
 
-export type FoodSelection = z.infer<typeof foodSelectionSchema>;
+export type FoodSelection = v.InferOutput<typeof foodSelectionSchema>;
 
 export function getDefaultSelection(food: Pick<Food, 'id' | 'defaultDoneness'>): FoodSelection {
   return {

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from '../core/Store';
+import { useUnits } from '../settings/units';
 import { layout } from '../ui/layout';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { colors, radii, sizes } from '../ui/theme';
-import { useUnits } from '../settings/units';
 import { useCatalog } from './Catalog';
 import { FoodImage } from './FoodImage';
 import { formatChangedOptions } from './foodNames';

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { integerSchema } from '../core/schemas';
 import type { Storage } from '../core/Storage';
-import { createStore } from '../core/Store';
+import { createStore, type ReadableStore } from '../core/Store';
 import { createTableStore } from '../core/TableStore';
 import type { Food } from './Food';
 import {
@@ -9,13 +10,16 @@ import {
   getDefaultSelection,
   pickSelection,
 } from './FoodSelection';
-import type { ReadableStore } from '../core/Store';
 
 const RECENT_COUNT = 3;
 const COMMON_FOOD_IDS = ['steak', 'burger', 'sausages'];
 
 /** One row per food, with the options it was last used with. */
-const usageSchema = foodSelectionSchema.extend({ id: z.string(), sequenceNumber: z.int() });
+const usageSchema = v.object({
+  ...foodSelectionSchema.entries,
+  id: v.string(),
+  sequenceNumber: integerSchema,
+});
 
 /** The last three of `usableFoods` that the user placed, completed with common foods. */
 export function createRecentFoods(storage: Storage, usableFoods: ReadableStore<Food[]>) {

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { clamp } from '../core/clamp';
+import { integerSchema } from '../core/schemas';
 import type { Storage } from '../core/Storage';
 import { createTableStore } from '../core/TableStore';
 import type { Food } from './Food';
@@ -17,7 +18,7 @@ export function formatAdjustment(timePercent: number): string {
   return `${timePercent < 100 ? '−' : '+'}${Math.abs(timePercent - 100)}%`;
 }
 
-const adjustmentSchema = z.object({ id: z.string(), timePercent: z.int() });
+const adjustmentSchema = v.object({ id: v.string(), timePercent: integerSchema });
 
 /** Each food's cook time on the user's grill, as a percentage of the catalog time. */
 export function createTimeAdjustments(storage: Storage) {

@@ -1,6 +1,7 @@
-import type { ZodType } from 'zod';
+import * as v from 'valibot';
 import type { Database, Statement } from './Database';
 import { migrateDatabase, MIGRATIONS } from './migrateDatabase';
+import type { Schema } from './schemas';
 
 export interface StorageFailure {
   type: 'open' | 'read' | 'write';
@@ -32,12 +33,12 @@ export function createStorage(
   }
 
   /** Returns the rows that match `schema`. The others are reported and stay in the database. */
-  function readRows<Row>(schema: ZodType<Row>, statement: Statement): Row[] {
+  function readRows<Row>(schema: Schema<Row>, statement: Statement): Row[] {
     try {
       return (database?.execute(statement) ?? []).flatMap((row) => {
-        const result = schema.safeParse(row);
-        if (!result.success) reportFailure({ type: 'read', cause: result.error });
-        return result.success ? [result.data] : [];
+        const result = v.safeParse(schema, row);
+        if (!result.success) reportFailure({ type: 'read', cause: result.issues });
+        return result.success ? [result.output] : [];
       });
     } catch (cause) {
       reportFailure({ type: 'read', cause });

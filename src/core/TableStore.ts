@@ -1,11 +1,8 @@
-import { z, type ZodType } from 'zod';
 import { buildUpsert } from './buildUpsert';
 import type { SqlValue } from './Database';
+import type { Schema } from './schemas';
 import type { Storage } from './Storage';
 import { createStore, type ReadableStore } from './Store';
-
-/** SQLite returns a boolean as 0 or 1. */
-export const sqlBooleanSchema = z.literal([0, 1]).transform(Boolean);
 
 /** A small table, held in memory in insertion order and written through on every change. */
 export interface TableStore<Row> extends ReadableStore<Row[]> {
@@ -18,7 +15,7 @@ export interface TableStore<Row> extends ReadableStore<Row[]> {
 export function createTableStore<Row extends Record<string, SqlValue> & { id: string }>(
   storage: Storage,
   tableName: string,
-  schema: ZodType<Row>,
+  schema: Schema<Row>,
 ): TableStore<Row> {
   const rows = createStore(
     storage.readRows(schema, { sql: `SELECT * FROM ${tableName} ORDER BY rowid` }),

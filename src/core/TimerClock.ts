@@ -1,16 +1,17 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { buildUpsert } from './buildUpsert';
 import type { Clock, ClockAnchor } from './Clock';
+import { integerSchema } from './schemas';
 import type { Storage } from './Storage';
 
 /** Smaller differences between the wall clock and timer time are read jitter, not a change. */
 const MIN_CLOCK_CHANGE_MS = 500;
 
-const anchorSchema = z.object({
-  timerMs: z.int(),
-  wallMs: z.int(),
-  monotonicMs: z.int(),
-  bootCount: z.int(),
+const anchorSchema = v.object({
+  timerMs: integerSchema,
+  wallMs: integerSchema,
+  monotonicMs: integerSchema,
+  bootCount: integerSchema,
 });
 
 export type TimerClock = ReturnType<typeof createTimerClock>;

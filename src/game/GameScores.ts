@@ -1,9 +1,10 @@
 import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { buildUpsert } from '../core/buildUpsert';
 import type { Core } from '../core/Core';
+import { integerSchema } from '../core/schemas';
 
-const scoreRowSchema = z.object({ score: z.int() });
+const scoreRowSchema = v.object({ score: integerSchema });
 
 export const BEST_SCORE_SQL = 'SELECT score FROM game_scores ORDER BY score DESC LIMIT 1';
 

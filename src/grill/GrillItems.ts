@@ -1,6 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 import type { AlarmActionType } from '../alarms/Alarm';
 import type { Catalog } from '../catalog/Catalog';
+import type { CookTime } from '../catalog/cookTime';
 import { type FoodSelection, pickSelection } from '../catalog/FoodSelection';
 import type { Core } from '../core/Core';
 import { createDeadlineTimer } from '../core/DeadlineTimer';
@@ -13,7 +14,6 @@ import { advanceItem, applyItemEvent, type ItemEventType } from './timer/itemMac
 import { createItemTimer, getNextDeadline } from './timer/ItemTimer';
 import { isExtraFlip } from './timer/timingRules';
 import type { Undo } from './Undo';
-import type { CookTime } from '../catalog/cookTime';
 
 interface PlacementOptions {
   shouldStart: boolean;

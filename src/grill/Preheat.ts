@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { type AlarmSource, buildSingleAlarmGroup } from '../alarms/AlarmSource';
 import type { Core } from '../core/Core';
 import { MINUTE_MS } from '../core/duration';
+import { integerSchema } from '../core/schemas';
 import { deriveStore } from '../core/Store';
 import { createTableStore } from '../core/TableStore';
 import type { Settings } from '../settings/Settings';
@@ -18,7 +19,7 @@ export function createPreheat({ storage, clock }: Core, settings: Settings, item
   const countdowns = createTableStore(
     storage,
     'preheat',
-    z.object({ id: z.string(), readyAtMs: z.int() }),
+    v.object({ id: v.string(), readyAtMs: integerSchema }),
   );
   const getDurationMs = () => PREHEAT_MINUTES[settings.grillType.get()] * MINUTE_MS;
   const stopPreheat = () => countdowns.deleteRow(PREHEAT_ID);

@@ -1,11 +1,12 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Catalog } from '../catalog/Catalog';
-import { foodSelectionSchema, pickSelection } from '../catalog/FoodSelection';
 import { isHighRisk } from '../catalog/foodSafety';
+import { foodSelectionSchema, pickSelection } from '../catalog/FoodSelection';
 import { TIME_PERCENT_STEP } from '../catalog/TimeAdjustments';
 import type { Core } from '../core/Core';
 import { createDeadlineTimer } from '../core/DeadlineTimer';
 import { formatCountdown, MINUTE_MS } from '../core/duration';
+import { integerSchema, nonNegativeIntegerSchema, positiveIntegerSchema } from '../core/schemas';
 import { createTableStore } from '../core/TableStore';
 import type { GrillItems } from './GrillItems';
 
@@ -15,15 +16,16 @@ const RATING_WINDOW_MS = 30 * MINUTE_MS;
 const RATING_STEPS = { underdone: 1, just_right: 0, overdone: -1 };
 export type Rating = keyof typeof RATING_STEPS;
 
-const restingItemSchema = foodSelectionSchema.extend({
+const restingItemSchema = v.object({
+  ...foodSelectionSchema.entries,
   /** The id that the item had on the grill. */
-  id: z.string(),
-  restMs: z.int().nonnegative(),
-  timePercent: z.int().positive(),
-  restedAtMs: z.int(),
+  id: v.string(),
+  restMs: nonNegativeIntegerSchema,
+  timePercent: positiveIntegerSchema,
+  restedAtMs: integerSchema,
 });
 
-export type RestingItem = z.infer<typeof restingItemSchema>;
+export type RestingItem = v.InferOutput<typeof restingItemSchema>;
 
 /** Food that came off the grill: it rests, and can then be rated. */
 export function createRestingItems(core: Core, catalog: Catalog, grillItems: GrillItems) {

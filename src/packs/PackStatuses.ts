@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Storage } from '../core/Storage';
 import { createStore, deriveStore } from '../core/Store';
 import { createTableStore } from '../core/TableStore';
@@ -21,7 +21,7 @@ function getStatus({ owned, pending }: Ownership, packId: string): PackStatus {
  * that a slow store response cannot overwrite a purchase or a response that is newer.
  */
 export function createPackStatuses(storage: Storage) {
-  const ownedPacks = createTableStore(storage, 'owned_packs', z.object({ id: z.string() }));
+  const ownedPacks = createTableStore(storage, 'owned_packs', v.object({ id: v.string() }));
   const pendingPackIds = createStore<string[]>([]);
   const appliedSequenceNumbers = new Map<string, number>();
   let lastSequenceNumber = 0;

@@ -1,34 +1,36 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { MAX_REST_MINUTES } from '../catalog/CustomFood';
 import { foodSelectionSchema } from '../catalog/FoodSelection';
+import { buildIntegerSchema, integerSchema } from '../core/schemas';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_STEP_COUNT = 15;
 
-export const planModeSchema = z.enum(['sequential', 'together']);
-export type PlanMode = z.infer<typeof planModeSchema>;
+export const planModeSchema = v.picklist(['sequential', 'together']);
+export type PlanMode = v.InferOutput<typeof planModeSchema>;
 
 export const MODE_NAMES: Record<PlanMode, string> = {
   sequential: 'One at a time',
   together: 'Finish together',
 };
 
-export const planStepSchema = foodSelectionSchema.extend({
-  id: z.string(),
-  restMinutes: z.int().min(0).max(MAX_REST_MINUTES),
+export const planStepSchema = v.object({
+  ...foodSelectionSchema.entries,
+  id: v.string(),
+  restMinutes: buildIntegerSchema(0, MAX_REST_MINUTES),
 });
 
-export const planRowSchema = z.object({
-  id: z.string(),
-  name: z.string().min(1),
+export const planRowSchema = v.object({
+  id: v.string(),
+  name: v.pipe(v.string(), v.nonEmpty()),
   mode: planModeSchema,
-  eatAtWallMs: z.int().nullable(),
-  createdAtWallMs: z.int(),
-  updatedAtWallMs: z.int(),
+  eatAtWallMs: v.nullable(integerSchema),
+  createdAtWallMs: integerSchema,
+  updatedAtWallMs: integerSchema,
 });
 
-export type PlanStep = z.infer<typeof planStepSchema>;
+export type PlanStep = v.InferOutput<typeof planStepSchema>;
 
-export interface Plan extends z.infer<typeof planRowSchema> {
+export interface Plan extends v.InferOutput<typeof planRowSchema> {
   steps: PlanStep[];
 }

@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Catalog } from '../catalog/Catalog';
 import { pickSelection } from '../catalog/FoodSelection';
 import { buildUpsert } from '../core/buildUpsert';
 import type { SqlValue, Statement } from '../core/Database';
 import { createEmitter } from '../core/Emitter';
+import { integerSchema } from '../core/schemas';
 import type { Storage } from '../core/Storage';
 import { createStore, deriveStore } from '../core/Store';
 import { type Plan, planRowSchema, planStepSchema } from './Plan';
@@ -21,7 +22,7 @@ export function createPlanRepository(storage: Storage, catalog: Catalog) {
   let loadedRowCount = 0;
 
   const planCount = deriveStore([changes], () => {
-    const [row] = storage.readRows(z.object({ planCount: z.int() }), {
+    const [row] = storage.readRows(v.object({ planCount: integerSchema }), {
       sql: 'SELECT COUNT(*) AS planCount FROM plans',
     });
     return row?.planCount ?? 0;

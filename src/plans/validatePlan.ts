@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { MAX_REST_MINUTES } from '../catalog/CustomFood';
 import { normalizeText, validateLength } from '../catalog/FoodSelection';
 import { SLOT_COUNT } from '../grill/grate/slots';
@@ -18,7 +19,7 @@ export function validateSteps(mode: PlanMode, steps: TimedStep[]): string | unde
   if (steps.length === 0) return 'Add at least one step';
   if (steps.length > MAX_STEP_COUNT) return `A plan holds up to ${MAX_STEP_COUNT} steps`;
   if (steps.some(({ isLocked }) => isLocked)) return UNLOCK_PACK_MESSAGE;
-  if (steps.some((step) => !planStepSchema.shape.restMinutes.safeParse(step.restMinutes).success))
+  if (steps.some((step) => !v.is(planStepSchema.entries.restMinutes, step.restMinutes)))
     return `Rest must be 0 to ${MAX_REST_MINUTES} minutes`;
 
   const peakItemCount = countPeakItems(computeSchedule(mode, steps).entries);

@@ -1,26 +1,27 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** The result of every billing method of the native module. */
-export const billingResponseSchema = z.object({
+export const billingResponseSchema = v.object({
   /**
    * Android: `play:<BillingResponseCode as an integer>`, such as `play:0`.
    * iOS: `storekit:` and one of `success`, `userCancelled`, `pending`, `unverified`,
    * `productNotFound` or `error`.
    */
-  code: z.string(),
-  products: z.array(z.object({ productId: z.string(), displayPrice: z.string() })).default([]),
-  purchases: z
-    .array(
-      z.object({
-        productId: z.string(),
+  code: v.string(),
+  products: v.optional(v.array(v.object({ productId: v.string(), displayPrice: v.string() })), []),
+  purchases: v.optional(
+    v.array(
+      v.object({
+        productId: v.string(),
         /** Play's purchase token, or StoreKit's transaction id. */
-        purchaseToken: z.string(),
-        state: z.enum(['purchased', 'pending', 'revoked', 'unspecified']),
+        purchaseToken: v.string(),
+        state: v.picklist(['purchased', 'pending', 'revoked', 'unspecified']),
         /** Acknowledged (Play) or finished (StoreKit). */
-        isFinished: z.boolean(),
+        isFinished: v.boolean(),
       }),
-    )
-    .default([]),
+    ),
+    [],
+  ),
 });
 
-export type BillingResponse = z.infer<typeof billingResponseSchema>;
+export type BillingResponse = v.InferOutput<typeof billingResponseSchema>;

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { NitroSQLite } from 'react-native-nitro-sqlite';
 import type { Platform } from '../app/Platform';
+import { scheduleTimeout } from '../core/Clock';
 import { createStore } from '../core/Store';
 import { createAndroidAlarmScheduler } from './alarms/createAndroidAlarmScheduler';
 import { createIosAlarmScheduler } from './alarms/createIosAlarmScheduler';
@@ -15,7 +16,6 @@ import { createNativePackStore } from './billing/createNativePackStore';
 import { NativeTimePicker } from './NativeTimePicker';
 import { openNitroDatabase } from './openNitroDatabase';
 import GrillDevice from './spec/NativeGrillDevice';
-import { scheduleTimeout } from '../core/Clock';
 
 function createAppStateStore() {
   // `unknown` and `extension` count as background, where the operating system presents the alarms.

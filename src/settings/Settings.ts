@@ -1,10 +1,10 @@
-import { z, type ZodType } from 'zod';
+import * as v from 'valibot';
+import { buildUpsert } from '../core/buildUpsert';
 import type { Core } from '../core/Core';
 import { createRequiredContext } from '../core/createRequiredContext';
 import type { SqlValue } from '../core/Database';
-import { buildUpsert } from '../core/buildUpsert';
+import { sqlBooleanSchema, type Schema } from '../core/schemas';
 import { createStore, type Store } from '../core/Store';
-import { sqlBooleanSchema } from '../core/TableStore';
 
 export type Settings = ReturnType<typeof createSettings>;
 
@@ -12,10 +12,10 @@ export type Settings = ReturnType<typeof createSettings>;
 export function createSettings({ storage, device }: Core) {
   function createSetting<Value extends SqlValue>(
     id: string,
-    schema: ZodType<Value>,
+    schema: Schema<Value>,
     defaultValue: NoInfer<Value>,
   ): Store<Value> {
-    const [row] = storage.readRows(z.object({ value: schema }), {
+    const [row] = storage.readRows(v.object({ value: schema }), {
       sql: 'SELECT value FROM settings WHERE id = ?',
       params: [id],
     });
@@ -31,9 +31,9 @@ export function createSettings({ storage, device }: Core) {
   }
 
   return {
-    units: createSetting('units', z.enum(['C', 'F']), device.getPreferredUnits()),
-    grillType: createSetting('grillType', z.enum(['gas', 'charcoal']), 'gas'),
-    alarmVolume: createSetting('alarmVolume', z.number().min(0).max(1), 1),
+    units: createSetting('units', v.picklist(['C', 'F']), device.getPreferredUnits()),
+    grillType: createSetting('grillType', v.picklist(['gas', 'charcoal']), 'gas'),
+    alarmVolume: createSetting('alarmVolume', v.pipe(v.number(), v.minValue(0), v.maxValue(1)), 1),
     shouldPlayAmbientSound: createSetting('ambientSound', sqlBooleanSchema, true),
     shouldVibrate: createSetting('vibration', sqlBooleanSchema, true),
     shouldKeepAwake: createSetting('keepAwake', sqlBooleanSchema, true),

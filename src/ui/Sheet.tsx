@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from './KeyboardAvoidingView';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -10,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Backdrop } from './Backdrop';
+import { KeyboardAvoidingView } from './KeyboardAvoidingView';
 import { layout } from './layout';
 import { colors, radii, sizes } from './theme';
 import { useSafeAreaPadding } from './useSafeAreaPadding';

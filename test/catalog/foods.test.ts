@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { computeCookTime } from '../../src/catalog/cookTime';
 import { foodSchema, thicknessSchema } from '../../src/catalog/Food';
 import foods from '../../src/catalog/foods.json';
@@ -22,7 +23,7 @@ function expectEveryFood(predicate) {
 
 describe('records', () => {
   it('satisfies foodSchema with no unknown property', () => {
-    expect(foodSchema.array().parse(foods)).toEqual(foods);
+    expect(v.parse(v.array(foodSchema), foods)).toEqual(foods);
   });
 
   it.each(['id', 'name'])('has a unique %s for each food', (property) => {

@@ -1,5 +1,5 @@
 /** Resolves once all pending promise callbacks have run. */
-export function flushPromises() {
+function flushPromises() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 

@@ -1,5 +1,5 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shapes from 'lucide-react-native/icons/shapes';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Type from 'lucide-react-native/icons/type';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Image, StyleSheet, View } from 'react-native';

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCountdown } from '../../core/duration';
 import { PAID_PACKS } from '../../packs/FoodPack';
+import { joinDetails } from '../../ui/joinDetails';
 import { layout } from '../../ui/layout';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
@@ -13,7 +14,6 @@ import { FoodImage } from '../FoodImage';
 import { getDefaultSelection } from '../FoodSelection';
 import { formatAdjustment } from '../TimeAdjustments';
 import { useTimePercent } from './useTimePercent';
-import { joinDetails } from '../../ui/joinDetails';
 
 interface Props {
   food: Food;

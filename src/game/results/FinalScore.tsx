@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { clamp } from '../../core/clamp';
 import { useFoldLayout } from '../../posture/useFoldLayout';
 import { layout } from '../../ui/layout';

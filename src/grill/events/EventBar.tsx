@@ -5,6 +5,7 @@ import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { colors, radii, sizes } from '../../ui/theme';
 import { TickingString } from '../../ui/TickingString';
+import type { QueuedEvent } from './CookEvent';
 import {
   EVENT_APPEARANCES,
   formatEventTime,
@@ -13,7 +14,6 @@ import {
   joinHints,
   joinSubjects,
 } from './eventAppearances';
-import type { QueuedEvent } from './CookEvent';
 import { getEventBatch, isActionable, useEventQueue } from './EventQueue';
 
 /** Longer titles use a smaller font. */

@@ -1,6 +1,6 @@
+import { formatCountdown, formatOvertime } from '../../core/duration';
 import type { ColorName } from '../../ui/theme';
 import type { CookEvent, CookEventKind, QueuedEvent } from './CookEvent';
-import { formatCountdown, formatOvertime } from '../../core/duration';
 
 interface EventAppearance {
   /** One or two words for large displays. */

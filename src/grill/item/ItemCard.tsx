@@ -6,6 +6,7 @@ import { useStoreSelector } from '../../core/Store';
 import { useTick } from '../../core/useTick';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { TickingString } from '../../ui/TickingString';
+import type { Size } from '../../ui/useLayoutSize';
 import { DraggableSlot } from '../grate/DraggableSlot';
 import { SlotContent } from '../grate/SlotContent';
 import { computeSlotGrid } from '../grate/slots';
@@ -14,7 +15,6 @@ import type { GrillItem } from '../GrillItem';
 import { getStage } from '../timer/doneness';
 import { DUE_APPEARANCES, formatItemTime, getSideProgress } from './itemDisplay';
 import { ItemFood } from './ItemFood';
-import type { Size } from '../../ui/useLayoutSize';
 
 const PROGRESS_STEP_COUNT = 32;
 

@@ -1,5 +1,5 @@
-import Thermometer from 'lucide-react-native/icons/thermometer';
 import Eye from 'lucide-react-native/icons/eye';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Food } from '../../catalog/Food';

@@ -1,31 +1,37 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { CookTime } from '../../catalog/cookTime';
+import {
+  buildIntegerSchema,
+  integerSchema,
+  nonNegativeIntegerSchema,
+  positiveIntegerSchema,
+} from '../../core/schemas';
 
 const OVERDONE_FACTOR = 1.2;
 
-export const itemTimerSchema = z.object({
-  state: z.enum(['placed', 'cooking', 'flip_due', 'paused', 'ready', 'overdone']),
+export const itemTimerSchema = v.object({
+  state: v.picklist(['placed', 'cooking', 'flip_due', 'paused', 'ready', 'overdone']),
   /** 1-based. Only a required flip advances it. */
-  side: z.int().min(1),
+  side: positiveIntegerSchema,
   /** Includes extra flips. */
-  flips: z.int().nonnegative(),
-  flipsRequired: z.int().min(1).max(3),
+  flips: nonNegativeIntegerSchema,
+  flipsRequired: buildIntegerSchema(1, 3),
   /** The length of a side when every flip is punctual. */
-  baseSideMs: z.int().positive(),
-  sideTargetMs: z.int().nonnegative(),
-  totalTargetMs: z.int().positive(),
-  sideElapsedMs: z.int().nonnegative(),
-  totalElapsedMs: z.int().nonnegative(),
+  baseSideMs: positiveIntegerSchema,
+  sideTargetMs: nonNegativeIntegerSchema,
+  totalTargetMs: positiveIntegerSchema,
+  sideElapsedMs: nonNegativeIntegerSchema,
+  totalElapsedMs: nonNegativeIntegerSchema,
   /** `totalElapsedMs` at the last required flip. */
-  sideStartElapsedMs: z.int().nonnegative(),
+  sideStartElapsedMs: nonNegativeIntegerSchema,
   /** The time of the last user event, at which the elapsed durations were measured. */
-  measuredAtMs: z.int(),
-  startedAtMs: z.int().nullable(),
-  resumedAtMs: z.int().nullable(),
+  measuredAtMs: integerSchema,
+  startedAtMs: v.nullable(integerSchema),
+  resumedAtMs: v.nullable(integerSchema),
 });
 
 /** The timing state of one item, on the real grill or in the game. */
-export type ItemTimer = z.infer<typeof itemTimerSchema>;
+export type ItemTimer = v.InferOutput<typeof itemTimerSchema>;
 
 export function createItemTimer(
   { sideMs, flipsRequired, totalMs }: CookTime,

@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { type AlarmSource, buildSingleAlarmGroup } from '../../alarms/AlarmSource';
 import type { Core } from '../../core/Core';
 import { createDeadlineTimer } from '../../core/DeadlineTimer';
 import { HOUR_MS } from '../../core/duration';
 import { createEmitter } from '../../core/Emitter';
+import { integerSchema } from '../../core/schemas';
 import { deriveStore } from '../../core/Store';
 import { createTableStore } from '../../core/TableStore';
 import type { CookEventSource } from '../../grill/events/CookEvent';
@@ -31,7 +32,7 @@ const EVENT_LEAD_TIME_MS = HOUR_MS;
 const MAX_UPCOMING_PLANS = 16;
 
 /** A dismissal applies for as long as the plan keeps that `eatAtWallMs`. */
-const dismissalSchema = z.object({ id: z.string(), eatAtWallMs: z.int() });
+const dismissalSchema = v.object({ id: v.string(), eatAtWallMs: integerSchema });
 
 interface Dependencies {
   core: Core;

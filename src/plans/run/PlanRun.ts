@@ -1,38 +1,40 @@
 import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { foodSelectionSchema, pickSelection } from '../../catalog/FoodSelection';
+import { integerSchema, nonNegativeIntegerSchema, positiveIntegerSchema } from '../../core/schemas';
 import { type Plan, planModeSchema } from '../Plan';
 import { getLeadTimeMs } from '../schedule/computeSchedule';
 import type { TimedStep } from '../schedule/TimedStep';
 
-export const runRowSchema = z.object({
-  id: z.string(),
-  planId: z.string(),
-  name: z.string(),
+export const runRowSchema = v.object({
+  id: v.string(),
+  planId: v.string(),
+  name: v.string(),
   mode: planModeSchema,
-  eatAtWallMs: z.int().nullable(),
-  state: z.enum(['idle', 'running', 'finished', 'abandoned']),
-  startedAtMs: z.int(),
+  eatAtWallMs: v.nullable(integerSchema),
+  state: v.picklist(['idle', 'running', 'finished', 'abandoned']),
+  startedAtMs: integerSchema,
 });
 
-export const runStepSchema = foodSelectionSchema.extend({
-  id: z.string(),
-  runId: z.string(),
-  sideMs: z.int().positive(),
-  flipsRequired: z.int().positive(),
-  totalMs: z.int().positive(),
-  timePercent: z.int().positive(),
-  restMs: z.int().nonnegative(),
+export const runStepSchema = v.object({
+  ...foodSelectionSchema.entries,
+  id: v.string(),
+  runId: v.string(),
+  sideMs: positiveIntegerSchema,
+  flipsRequired: positiveIntegerSchema,
+  totalMs: positiveIntegerSchema,
+  timePercent: positiveIntegerSchema,
+  restMs: nonNegativeIntegerSchema,
   /** The step's grill item. It and `startedAtMs` are null until the step is put on. */
-  itemId: z.string().nullable(),
-  startedAtMs: z.int().nullable(),
-  endedAtMs: z.int().nullable(),
+  itemId: v.nullable(v.string()),
+  startedAtMs: v.nullable(integerSchema),
+  endedAtMs: v.nullable(integerSchema),
 });
 
-export type RunStep = z.infer<typeof runStepSchema>;
+export type RunStep = v.InferOutput<typeof runStepSchema>;
 
 /** A snapshot of a plan, and the progress through it. */
-export interface PlanRun extends z.infer<typeof runRowSchema> {
+export interface PlanRun extends v.InferOutput<typeof runRowSchema> {
   /** In the order in which they go on. */
   steps: RunStep[];
 }

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { type BillingResponse, billingResponseSchema } from '../BillingResponse';
 
 type BillingOutcome = 'success' | 'cancelled' | 'pending' | 'already_owned' | 'failure';
@@ -17,7 +18,7 @@ export interface BillingResult extends BillingResponse {
 }
 
 export function parseBillingResult(responseJson: string): BillingResult {
-  const response = billingResponseSchema.parse(JSON.parse(responseJson));
+  const response = v.parse(billingResponseSchema, JSON.parse(responseJson));
   return { ...response, outcome: OUTCOMES_BY_CODE[response.code] ?? 'failure' };
 }
 
