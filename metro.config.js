@@ -1,3 +1,6 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The Detox suite's dependencies run on the host, not in the app.
+  resolver: { blockList: /[\\/]e2e[\\/]node_modules[\\/]/ },
+});

@@ -1,5 +1,3 @@
-import { setWasmUrl } from '@lottiefiles/dotlottie-react';
-import lottieWasmUrl from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm?url';
 import { createRoot } from 'react-dom/client';
 import { createPreview, type Preview } from './preview/createPreview';
 import { PreviewApp } from './preview/PreviewApp';
@@ -9,9 +7,6 @@ declare global {
   /** The services and their fakes, for browser tests and the console. */
   var preview: Preview;
 }
-
-// The default URL is a CDN.
-setWasmUrl(lottieWasmUrl);
 
 globalThis.preview = await createPreview();
 const navigation = createPreviewNavigation();

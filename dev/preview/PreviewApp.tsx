@@ -35,10 +35,10 @@ function PreviewScreen({
     <div
       className="screen"
       data-focused={isFocused}
-      inert={!isFocused}
+      inert={isUncovered && !isFocused}
       aria-hidden={!isFocused}
       style={{
-        visibility: isUncovered ? 'visible' : 'hidden',
+        contentVisibility: isUncovered ? 'visible' : 'hidden',
         paddingBottom: isTab ? viewport.insets.bottom : 0,
       }}
     >

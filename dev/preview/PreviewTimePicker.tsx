@@ -1,7 +1,7 @@
 import { type CSSProperties, useState } from 'react';
 import { getTimeOfDay } from '../../src/plans/schedule/wallTime';
+import type { TimePickerProps } from '../../src/ui/PlatformViews';
 import { colors, fonts, radii } from '../../src/ui/theme';
-import type { TimePickerProps } from '../../src/ui/TimePicker';
 import { TimePickerSheet } from '../../src/ui/TimePickerSheet';
 
 const listPaddedNumbers = (length: number) =>

@@ -11,6 +11,7 @@ import { createFaultyDatabase } from '../FaultyDatabase';
 import { createPreviewAudio } from './createPreviewAudio';
 import { computeViewport, DEVICE_NAMES } from './devices';
 import { openPreviewDatabase } from './openPreviewDatabase';
+import { PreviewLottiePlayer } from './PreviewLottiePlayer';
 import { PreviewTimePicker } from './PreviewTimePicker';
 
 const MIN_FRAME_WINDOW = { width: 1000, height: 600 };
@@ -104,7 +105,7 @@ export async function createPreview() {
     postureSensor: createFakePostureSensor(posture, viewport),
     fontScale: createStore(Number(query.get('fontScale') ?? 1)),
     generateRandom: query.has('seed') ? createRandom(Number(query.get('seed'))) : Math.random,
-    TimePicker: PreviewTimePicker,
+    views: { TimePicker: PreviewTimePicker, LottiePlayer: PreviewLottiePlayer },
     logError: console.warn,
     device: {
       is24HourClock: () => query.get('hours') !== '12',

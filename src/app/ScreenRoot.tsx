@@ -1,16 +1,16 @@
-import { type ComponentType, memo } from 'react';
+import { type ComponentType, memo, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useCore } from '../core/Core';
 import type { Navigator, RouteName } from '../core/Navigator';
 import {
   IsFocusedContext,
-  IsVisibleContext,
+  VisibilityContext,
   NavigatorContext,
   useBackHandler,
   useNavigator,
 } from '../core/ScreenContext';
-import { useStoreSelector } from '../core/Store';
+import { createStore, useStoreSelector } from '../core/Store';
 import { AlarmBanner } from '../grill/events/AlarmBanner';
 import { TentPostureListener } from '../posture/TentPostureListener';
 import { DialogHost } from '../ui/DialogHost';
@@ -59,7 +59,6 @@ function Overlays({ routeName }: Pick<Route, 'routeName'>) {
         {!SCREENS[routeName].showsEvents && <AlarmBanner />}
       </View>
       <ToastHost />
-      {SCREENS[routeName].presentation === 'tab' && routeName !== 'home' && <BackToHome />}
       {routeName !== 'distance' && <TentPostureListener />}
     </View>
   );
@@ -86,16 +85,20 @@ export function ScreenRoot({
     services.core.appState,
     (state) => state !== 'background',
   );
+  const isVisible = isUncovered && isInForeground;
+  const [visibility] = useState(() => createStore(isVisible));
+  useLayoutEffect(() => visibility.set(isVisible), [visibility, isVisible]);
   return (
     <GestureHandlerRootView style={layout.fill}>
       <ServicesProvider services={services}>
         <NavigatorContext value={navigator}>
-          <IsVisibleContext value={isUncovered && isInForeground}>
+          <VisibilityContext value={visibility}>
             <IsFocusedContext value={isFocused}>
+              {SCREENS[routeName].presentation === 'tab' && routeName !== 'home' && <BackToHome />}
               <ScreenContent routeName={routeName} params={params} />
               {isFocused && <Overlays routeName={routeName} />}
             </IsFocusedContext>
-          </IsVisibleContext>
+          </VisibilityContext>
         </NavigatorContext>
       </ServicesProvider>
     </GestureHandlerRootView>

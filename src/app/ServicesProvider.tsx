@@ -10,7 +10,7 @@ import { PacksContext } from '../packs/Packs';
 import { PlansContext } from '../plans/Plans';
 import { PostureContext } from '../posture/PostureStore';
 import { SettingsContext } from '../settings/Settings';
-import { PickersContext } from '../ui/TimePicker';
+import { PlatformViewsContext } from '../ui/PlatformViews';
 import { FontScaleContext } from '../ui/typography';
 import type { Services } from './createServices';
 
@@ -26,7 +26,7 @@ export function ServicesProvider({
   return (
     <CoreContext value={services.core}>
       <FontScaleContext value={fontScale}>
-        <PickersContext value={services.pickers}>
+        <PlatformViewsContext value={services.views}>
           <SettingsContext value={services.settings}>
             <PacksContext value={services.packs}>
               <CatalogContext value={services.catalog}>
@@ -44,7 +44,7 @@ export function ServicesProvider({
               </CatalogContext>
             </PacksContext>
           </SettingsContext>
-        </PickersContext>
+        </PlatformViewsContext>
       </FontScaleContext>
     </CoreContext>
   );

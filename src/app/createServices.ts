@@ -54,6 +54,6 @@ export function createServices(platform: Platform) {
     posture: createPostureStore(core, platform.postureSensor),
     game: createGame({ core, grill, alarms, generateRandom: platform.generateRandom }),
     fontScale: platform.fontScale,
-    pickers: { TimePicker: platform.TimePicker },
+    views: platform.views,
   };
 }

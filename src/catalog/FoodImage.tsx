@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, type ImageStyle, type StyleProp } from 'react-native';
 import { foodImages } from './foodImages';
 
@@ -11,7 +12,12 @@ interface Props {
 }
 
 /** Decorative: the food's name is always beside it. */
-export function FoodImage({ artId, width, appearance = 'cooked', style }: Props) {
+export const FoodImage = memo(function FoodImage({
+  artId,
+  width,
+  appearance = 'cooked',
+  style,
+}: Props) {
   return (
     <Image
       aria-hidden
@@ -20,4 +26,4 @@ export function FoodImage({ artId, width, appearance = 'cooked', style }: Props)
       style={[{ width, height: width / FOOD_ASPECT_RATIO }, style]}
     />
   );
-}
+});

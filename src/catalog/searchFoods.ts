@@ -11,16 +11,22 @@ function tokenize(text: string): string[] {
     .filter((word) => word !== '');
 }
 
-/** True when `term` starts at a word of `name`. It may span words: "hotdog" matches "Hot dog". */
-function matchesName(term: string, name: string): boolean {
-  const words = tokenize(name);
-  return words.some((_, index) => words.slice(index).join('').startsWith(term));
+const searchKeysByFood = new WeakMap<Food, string[]>();
+
+/** Returns each name from each of its words on, without spaces: "hotdog" and "dog" for "Hot dog". */
+function getSearchKeys(food: Food): string[] {
+  const searchKeys =
+    searchKeysByFood.get(food) ??
+    [food.name, ...food.aliases, CATEGORY_NAMES[food.category]]
+      .map(tokenize)
+      .flatMap((words) => words.map((_, index) => words.slice(index).join('')));
+  searchKeysByFood.set(food, searchKeys);
+  return searchKeys;
 }
 
 function matchesFood(term: string, food: Food): boolean {
   const singularTerm = term.length > 3 ? term.replace(/e?s$/, '') : term;
-  const names = [food.name, ...food.aliases, CATEGORY_NAMES[food.category]];
-  return names.some((name) => matchesName(singularTerm, name));
+  return getSearchKeys(food).some((searchKey) => searchKey.startsWith(singularTerm));
 }
 
 /** Returns the foods whose name, aliases or category match every word of `query`. */

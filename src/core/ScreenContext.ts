@@ -1,12 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 import { createRequiredContext } from './createRequiredContext';
 import type { Navigator } from './Navigator';
+import type { ReadableStore } from './Store';
 
 export const [NavigatorContext, useNavigator] =
   createRequiredContext<Navigator>('NavigatorContext');
 
-/** True while the app is in the foreground and the screen can be seen, under a sheet too. */
-export const [IsVisibleContext, useIsVisible] = createRequiredContext<boolean>('IsVisibleContext');
+/**
+ * True while the app is in the foreground and the screen can be seen, under a sheet too. It is a
+ * store, so that covering a screen does not render every component that depends on it.
+ */
+export const [VisibilityContext, useVisibility] =
+  createRequiredContext<ReadableStore<boolean>>('VisibilityContext');
 
 /** True for the topmost screen. */
 export const [IsFocusedContext, useIsFocused] = createRequiredContext<boolean>('IsFocusedContext');

@@ -13,16 +13,22 @@ export function createTicker(clock: TimerClock): Ticker {
   const ticks = createEmitter();
   let subscriberCount = 0;
   let phaseMs = 0;
-  let alignedAtMs = clock.getNowMs();
+  let displayedMs = clock.getNowMs();
   let cancelTimeout = () => {};
 
   function getLatestTickMs(): number {
     return phaseMs + Math.floor((clock.getNowMs() - phaseMs) / SECOND_MS) * SECOND_MS;
   }
 
+  function updateDisplayedTime(): number {
+    displayedMs = Math.max(displayedMs, getLatestTickMs());
+    return displayedMs;
+  }
+
   function restartTimeout(): void {
     cancelTimeout();
     if (subscriberCount === 0) return;
+    updateDisplayedTime();
     const delayMs = getLatestTickMs() + SECOND_MS - clock.getNowMs();
     cancelTimeout = clock.scheduleTimeout(emitTick, delayMs);
   }
@@ -33,7 +39,8 @@ export function createTicker(clock: TimerClock): Ticker {
   }
 
   return {
-    get: () => Math.max(alignedAtMs, getLatestTickMs()),
+    // While ticking, the clock is read once per tick instead of once per subscriber.
+    get: () => (subscriberCount > 0 ? displayedMs : updateDisplayedTime()),
     subscribe(listener) {
       const unsubscribe = ticks.subscribe(listener);
       subscriberCount += 1;
@@ -46,7 +53,7 @@ export function createTicker(clock: TimerClock): Ticker {
     },
     alignTo(deadlineMs) {
       phaseMs = deadlineMs % SECOND_MS;
-      alignedAtMs = clock.getNowMs();
+      displayedMs = clock.getNowMs();
       emitTick();
     },
   };

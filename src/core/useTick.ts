@@ -1,8 +1,30 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useCore } from './Core';
-import { useIsVisible } from './ScreenContext';
+import type { Unsubscribe } from './Emitter';
+import { useVisibility } from './ScreenContext';
+import type { ReadableStore } from './Store';
+import type { Ticker } from './Ticker';
 
-const subscribeToNothing = () => () => {};
+function subscribeWhileVisible(
+  ticker: Ticker,
+  visibility: ReadableStore<boolean>,
+  listener: () => void,
+): Unsubscribe {
+  let unsubscribeFromTicker: Unsubscribe | null = null;
+
+  function updateSubscription(): void {
+    unsubscribeFromTicker?.();
+    unsubscribeFromTicker = visibility.get() ? ticker.subscribe(listener) : null;
+    listener();
+  }
+
+  const unsubscribeFromVisibility = visibility.subscribe(updateSubscription);
+  updateSubscription();
+  return () => {
+    unsubscribeFromVisibility();
+    unsubscribeFromTicker?.();
+  };
+}
 
 /**
  * Derives a value from the displayed time, and renders again only when that value changes.
@@ -12,6 +34,10 @@ export function useTick<Value extends string | number | boolean | null>(
   select: (nowMs: number) => Value,
 ): Value {
   const { ticker } = useCore();
-  const subscribe = useIsVisible() ? ticker.subscribe : subscribeToNothing;
+  const visibility = useVisibility();
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeWhileVisible(ticker, visibility, listener),
+    [ticker, visibility],
+  );
   return useSyncExternalStore(subscribe, () => select(ticker.get()));
 }

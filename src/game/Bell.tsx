@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Image } from 'react-native';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import bellImage from '../../assets/scene/bell.webp';
 import { layout } from '../ui/layout';
-import { useShouldAnimate } from '../ui/motion';
+import { useHasAppeared } from '../ui/motion';
 import { Pressable } from '../ui/Pressable';
 import { useGame, useRound } from './Game';
 import { MAX_ORDER_COUNT } from './round/Round';
@@ -33,7 +33,8 @@ interface Props {
 /** Starts the round, and during the round calls an extra order. */
 export function Bell({ label, height, children }: Props) {
   const { sendEvent } = useGame();
-  const shouldAnimate = useShouldAnimate();
+  const hasAppeared = useHasAppeared();
+  const shouldAnimate = !useReducedMotion() && hasAppeared;
   const ringCount = useRound(({ outcomes }) => countOutcomes(outcomes, 'order_called'));
   const isDisabled = useRound(
     ({ state, orders }) => state === 'paused' || orders.length === MAX_ORDER_COUNT,

@@ -3,8 +3,16 @@ import type { Core } from '../core/Core';
 export type Undo = ReturnType<typeof createUndo>;
 
 /** Offers to revert the latest change, for as long as its toast shows. */
-export function createUndo({ storage, toast }: Core) {
+export function createUndo({ storage, toast, appState }: Core) {
   let offeredToast: ReturnType<typeof toast.get> = null;
+
+  /** Must be called before any change that the offered revert could conflict with. */
+  function withdrawOffer(): void {
+    if (toast.get() === offeredToast) toast.set(null);
+  }
+
+  // A toast does not expire in the background.
+  appState.subscribe(withdrawOffer);
 
   return {
     /** Runs `applyChanges` in one transaction. An enclosing call's offer replaces this one. */
@@ -23,10 +31,6 @@ export function createUndo({ storage, toast }: Core) {
       offeredToast = undoToast;
       toast.set(undoToast);
     },
-
-    /** Must be called before any change that the offered revert could conflict with. */
-    withdrawOffer(): void {
-      if (toast.get() === offeredToast) toast.set(null);
-    },
+    withdrawOffer,
   };
 }

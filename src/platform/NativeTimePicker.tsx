@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { useCore } from '../core/Core';
 import { getTimeOfDay } from '../plans/schedule/wallTime';
+import type { TimePickerProps } from '../ui/PlatformViews';
 import { colors } from '../ui/theme';
-import type { TimePickerProps } from '../ui/TimePicker';
 import { TimePickerSheet } from '../ui/TimePickerSheet';
 
 /** Uses the imperative API: the component resets the open dialog whenever a callback changes. */

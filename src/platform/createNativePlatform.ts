@@ -13,6 +13,7 @@ import { createStore } from '../core/Store';
 import { createAndroidAlarmScheduler } from './alarms/createAndroidAlarmScheduler';
 import { createIosAlarmScheduler } from './alarms/createIosAlarmScheduler';
 import { createNativePackStore } from './billing/createNativePackStore';
+import { NativeLottiePlayer } from './NativeLottiePlayer';
 import { NativeTimePicker } from './NativeTimePicker';
 import { openNitroDatabase } from './openNitroDatabase';
 import GrillDevice from './spec/NativeGrillDevice';
@@ -67,7 +68,7 @@ export function createNativePlatform(): Platform {
         GrillDevice.startPostureUpdates();
       },
     },
-    TimePicker: NativeTimePicker,
+    views: { TimePicker: NativeTimePicker, LottiePlayer: NativeLottiePlayer },
     generateRandom: Math.random,
     logError: console.error,
   };

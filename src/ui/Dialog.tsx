@@ -8,6 +8,7 @@ import { layout } from './layout';
 import { fadeIn } from './motion';
 import { Text } from './Text';
 import { colors, radii } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 import { useSafeAreaPadding } from './useSafeAreaPadding';
 
 export interface DialogContent {
@@ -22,11 +23,13 @@ export function Dialog({ content, onClose }: { content: DialogContent; onClose: 
   const { title, message, actions, cancelLabel = 'Cancel' } = content;
   const safeAreaPadding = useSafeAreaPadding(20);
   useBackHandler(onClose);
+  useAnnouncement(title);
   return (
     <Animated.View style={[StyleSheet.absoluteFill, layout.centered, safeAreaPadding, fadeIn]}>
       <Backdrop onPress={onClose} />
       <View
         role="alertdialog"
+        collapsable={false}
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={styles.dialog}

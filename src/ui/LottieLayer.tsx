@@ -1,11 +1,11 @@
-import LottieView, { type AnimationObject } from 'lottie-react-native';
+import type { AnimationObject } from 'lottie-react-native';
 import { memo, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { layout } from './layout';
-import { useShouldAnimate } from './motion';
+import { useHasAppeared, useShouldAnimate } from './motion';
+import { usePlatformViews } from './PlatformViews';
 import type { Size } from './useLayoutSize';
-
-const FULL_SIZE = { width: '100%', height: '100%' } as const;
 
 /** Returns the frame of the smallest square that covers `size`, centred and resting on its base. */
 export function getCoveringSquare({ width, height }: Size) {
@@ -22,7 +22,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A decorative animation. It renders nothing on a hidden screen or with Reduce Motion. */
+/** A decorative animation. It stops on a hidden screen, and is absent with Reduce Motion. */
 export const LottieLayer = memo(function LottieLayer({
   source,
   isLooping = false,
@@ -30,18 +30,22 @@ export const LottieLayer = memo(function LottieLayer({
   style,
 }: Props) {
   const [isFinished, setIsFinished] = useState(false);
-  const shouldAnimate = useShouldAnimate();
-  if (!shouldAnimate || isFinished) return null;
+  const { LottiePlayer } = usePlatformViews();
+  const isPlaying = useShouldAnimate(!isFinished);
+  const hasAppeared = useHasAppeared();
+  const isMotionReduced = useReducedMotion();
+
+  // A hidden loop is paused, not unmounted: iOS decodes the JSON on the main thread at each mount.
+  const isMounted = isLooping ? hasAppeared : isPlaying;
+  if (isMotionReduced || !isMounted) return null;
   return (
     <View aria-hidden style={[layout.decorativeLayer, style]}>
-      <LottieView
+      <LottiePlayer
         source={source}
-        autoPlay
-        loop={isLooping}
+        isPlaying={isPlaying}
+        isLooping={isLooping}
         speed={speed}
-        onAnimationFinish={isLooping ? undefined : () => setIsFinished(true)}
-        style={FULL_SIZE}
-        webStyle={FULL_SIZE}
+        onFinish={() => setIsFinished(true)}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { colors, radii, sizes } from './theme';
@@ -11,8 +11,9 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
   /** `segments` is one joined row; `chips` are separate and wrap. */
   appearance?: 'segments' | 'chips';
+  /** Shares the parent's width among the segments. */
+  isFullWidth?: boolean;
   maxScale?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function RadioGroup<Value extends string>({
@@ -21,11 +22,11 @@ export function RadioGroup<Value extends string>({
   value,
   onChange,
   appearance = 'segments',
+  isFullWidth = false,
   maxScale = 1.4,
-  style,
 }: Props<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles[appearance], style]}>
+    <View role="radiogroup" aria-label={label} style={styles[appearance]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -37,6 +38,7 @@ export function RadioGroup<Value extends string>({
             style={[
               styles.option,
               appearance === 'segments' && styles.segment,
+              isFullWidth && styles.growing,
               isSelected && styles.selected,
             ]}
           >
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     borderColor: colors.surfaceRaised,
     backgroundColor: colors.surfaceRaised,
   },
-  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
+  segment: { flexShrink: 1, paddingHorizontal: 8 },
+  growing: { flexGrow: 1 },
   selected: { backgroundColor: colors.textPrimary },
 });

@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
+import { useCore } from '../core/Core';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { colors, radii } from './theme';
@@ -26,22 +27,29 @@ export function Stepper({
   formatValue = String,
   onChange,
 }: Props) {
+  const { device } = useCore();
+
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    device.announceText(formatValue(newValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
         icon={Minus}
         label={`Decrease ${label}`}
         isDisabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
-      <Text variant="label" maxScale={1.4} isCentered aria-live="polite" style={styles.value}>
+      <Text variant="label" maxScale={1.4} isCentered style={styles.value}>
         {formatValue(value)}
       </Text>
       <IconButton
         icon={Plus}
         label={`Increase ${label}`}
         isDisabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </View>
   );

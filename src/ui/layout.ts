@@ -4,6 +4,8 @@ import { colors, radii, sizes } from './theme';
 /** Layout styles that many screens share. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  /** For a ScrollView, which otherwise expands a content-sized parent in Yoga. */
+  contentSized: { flexGrow: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   readableColumn: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },

@@ -1,11 +1,21 @@
+import { useState } from 'react';
 import { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
-import { useIsVisible } from '../core/ScreenContext';
+import { useVisibility } from '../core/ScreenContext';
+import { useStoreSelector } from '../core/Store';
 
-/** False on a hidden screen and with Reduce Motion. */
-export function useShouldAnimate(): boolean {
-  const isVisible = useIsVisible();
-  const isMotionReduced = useReducedMotion();
-  return isVisible && !isMotionReduced;
+/** Returns `isRequested`, except on a hidden screen and with Reduce Motion. */
+export function useShouldAnimate(isRequested = true): boolean {
+  const isEnabled = !useReducedMotion() && isRequested;
+  return useStoreSelector(useVisibility(), (isVisible) => isVisible && isEnabled);
+}
+
+/** True from the first moment at which the calling component could be seen. */
+export function useHasAppeared(): boolean {
+  const visibility = useVisibility();
+  const [wasVisible, setWasVisible] = useState(visibility.get);
+  const hasAppeared = useStoreSelector(visibility, (isVisible) => isVisible || wasVisible);
+  if (hasAppeared && !wasVisible) setWasVisible(true);
+  return hasAppeared;
 }
 
 /** A style for `Animated.View`. Suitable with Reduce Motion. */

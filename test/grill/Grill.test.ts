@@ -63,6 +63,12 @@ describe.each(['flipItem', 'takeOffItem'])('Undo of %s', (methodName) => {
     expect(app.audio.playAlarmSound.mock.calls).toEqual([['alarm_flip', 1]]);
   });
 
+  it('is withdrawn when the phone is locked', async () => {
+    grill.items[methodName](itemId);
+    await app.setAppState('background');
+    expect(getToast()).toBeNull();
+  });
+
   it('is withdrawn when another item is placed', async () => {
     grill.items[methodName](itemId);
     await app.startFood('corn');

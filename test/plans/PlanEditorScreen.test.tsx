@@ -1,7 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { NativeTimePicker } from '../../src/platform/NativeTimePicker';
 import { renderScreen } from '../support/renderScreen';
 import { launchPlanApp, parseTime } from './planFixtures';
 
@@ -9,7 +8,7 @@ let app;
 beforeEach(async () => {
   // Reanimated warns that the mocked ScrollView has no native view.
   jest.spyOn(console, 'warn').mockImplementation();
-  app = await launchPlanApp({ platform: { TimePicker: NativeTimePicker } });
+  app = await launchPlanApp();
 });
 afterEach(() => jest.restoreAllMocks());
 

@@ -13,7 +13,9 @@ const listPutOnAlarms = () => app.listAlarmTimes(/^Put/);
 
 async function putOnAt(time) {
   await app.advanceTo(time);
-  await app.confirmNextEvent();
+  const { eventQueue } = app.services;
+  eventQueue.confirmEvents(eventQueue.get().filter(({ kind }) => kind === 'put_on'));
+  await app.flushTasks();
 }
 
 async function shiftWallClock(deltaMs) {

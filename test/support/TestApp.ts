@@ -4,6 +4,8 @@ import { createFakePackStore } from '../../dev/FakePackStore';
 import { createServices } from '../../src/app/createServices';
 import { getDefaultSelection } from '../../src/catalog/FoodSelection';
 import { createStore } from '../../src/core/Store';
+import { NativeLottiePlayer } from '../../src/platform/NativeLottiePlayer';
+import { NativeTimePicker } from '../../src/platform/NativeTimePicker';
 import { createTestDatabase } from './createTestDatabase';
 import { createManualClock } from './ManualClock';
 
@@ -84,7 +86,7 @@ export async function launchTestApp({
         postureSensor: { subscribe() {} },
         fontScale: createStore(1),
         generateRandom: createRandom(1),
-        TimePicker: () => null,
+        views: { TimePicker: NativeTimePicker, LottiePlayer: NativeLottiePlayer },
         ...platform,
       };
     },

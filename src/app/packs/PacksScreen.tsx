@@ -45,6 +45,7 @@ export function PacksScreen({ packId }: RouteParams['packs']) {
           <ScrollView
             tabIndex={0}
             alwaysBounceVertical={false}
+            style={isTwoColumn && layout.contentSized}
             contentContainerStyle={styles.content}
           >
             {!isSinglePack && (

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../core/Store';
 import { Button } from '../../ui/Button';
@@ -40,6 +40,8 @@ export const FoodList = memo(function FoodList({
   const [typedQuery, setTypedQuery] = useState('');
   const query = normalizeText(typedQuery);
   const rows = useMemo(() => buildPickerRows(searchFoods(foods, query)), [foods, query]);
+  // The search field paints first; measuring the rows takes the list several layout passes.
+  const hasPainted = useDeferredValue(true, false);
   const selectFood = useCallback((food: Food) => onSelect(getDefaultSelection(food)), [onSelect]);
 
   function changeQuery(text: string): void {
@@ -77,7 +79,7 @@ export const FoodList = memo(function FoodList({
       <Button label="Create this food" icon={Plus} onPress={() => onCreate(query)} />
     </View>
   );
-  const createButton = (
+  const createButton = !hasPainted ? null : (
     <Button
       label="Create your own food"
       variant="plain"
@@ -90,6 +92,7 @@ export const FoodList = memo(function FoodList({
     <View style={layout.fill}>
       <View style={styles.inset}>
         <TextField
+          testID="food-search"
           label="Search foods"
           placeholder="Search foods"
           icon={Search}
@@ -114,7 +117,8 @@ export const FoodList = memo(function FoodList({
       <FlashList
         ref={listRef}
         testID="food-list"
-        data={rows}
+        data={hasPainted ? rows : null}
+        drawDistance={100}
         renderItem={renderRow}
         keyExtractor={(row) => (row.type === 'heading' ? row.title : row.food.id)}
         getItemType={(row) => row.type}

@@ -50,6 +50,7 @@ export function FoodOptions({ food, selection, onChange, children }: Props) {
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      style={layout.contentSized}
       contentContainerStyle={styles.content}
     >
       <View>
@@ -91,6 +92,7 @@ export function FoodOptions({ food, selection, onChange, children }: Props) {
       {thicknessOptions.length > 1 && (
         <RadioGroup
           label="Thickness"
+          isFullWidth
           options={thicknessOptions}
           value={selection.thickness}
           onChange={(thickness) => onChange({ thickness })}

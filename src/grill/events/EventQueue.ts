@@ -10,7 +10,7 @@ import { EVENT_APPEARANCES, joinSubjects } from './eventAppearances';
 /** Lower is more urgent. Plan reminders never hide food that is on the grill. */
 function getPriority({ kind, isDue }: QueuedEvent, hasItems: boolean): number {
   const isReminder = kind === 'light_grill' || kind === 'start_plan';
-  if (isReminder && hasItems) return 5;
+  if (isReminder && (hasItems || !isDue)) return 5;
   if (kind === 'resume') return 4;
   if (kind === 'overdone') return 0;
   if (isDue) return 1;

@@ -5,8 +5,9 @@ import flareUp from '../../../assets/lottie/flare_up.json';
 import smokePuff from '../../../assets/lottie/smoke_puff.json';
 import { FOOD_ASPECT_RATIO, FoodImage } from '../../catalog/FoodImage';
 import { LottieLayer } from '../../ui/LottieLayer';
-import { fadeIn } from '../../ui/motion';
+import { fadeIn, useHasAppeared } from '../../ui/motion';
 import type { Stage } from '../timer/doneness';
+import { useFlipStyle } from './useFlipStyle';
 
 /** The opacity of the cooked bitmap. The visible face is seared only once it has been flipped. */
 const BROWNING: Record<Stage, { unflipped: number; flipped: number }> = {
@@ -28,16 +29,6 @@ const drop = {
   animationTimingFunction: 'ease-in',
 } satisfies CSSAnimationProperties;
 
-const flip = {
-  animationName: {
-    from: { transform: [{ translateY: 0 }, { scale: 1 }, { scaleY: -1 }] },
-    '50%': { transform: [{ translateY: -20 }, { scale: 1.25 }, { scaleY: 0.05 }] },
-    to: { transform: [{ translateY: 0 }, { scale: 1 }, { scaleY: 1 }] },
-  },
-  animationDuration: 440,
-  animationTimingFunction: 'linear',
-} satisfies CSSAnimationProperties;
-
 interface Props {
   artId: string;
   width: number;
@@ -54,6 +45,9 @@ export function CookingFood({ artId, width, stage, flips, isNew = false }: Props
   const isMotionAllowed = !useReducedMotion();
   const hasFlipped = flips > initial.flips;
   const isDropping = initial.isNew && !hasFlipped;
+  // The drop waits until the picker above the grate has closed.
+  const dropStyle = useHasAppeared() ? drop : styles.hidden;
+  const flipStyle = useFlipStyle(flips);
   const height = width / FOOD_ASPECT_RATIO;
   const effectSize = width * EFFECT_SCALE;
   const effectFrame = {
@@ -67,24 +61,23 @@ export function CookingFood({ artId, width, stage, flips, isNew = false }: Props
   return (
     <View style={[styles.food, { width, height }]}>
       {hasFlipped && <LottieLayer key={`flare-${flips}`} source={flareUp} style={effectFrame} />}
-      <Animated.View
-        key={flips}
-        style={isMotionAllowed && [hasFlipped && flip, isDropping && drop]}
-      >
-        <FoodImage artId={artId} appearance="raw" width={width} />
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            { opacity, transitionProperty: 'opacity', transitionDuration: 900 },
-          ]}
-        >
-          <FoodImage artId={artId} appearance="cooked" width={width} />
-        </Animated.View>
-        {stage === 'overdone' && (
-          <Animated.View style={[StyleSheet.absoluteFill, { ...fadeIn, animationDuration: 900 }]}>
-            <FoodImage artId={artId} appearance="burnt" width={width} />
+      <Animated.View style={isMotionAllowed && isDropping && dropStyle}>
+        <Animated.View style={flipStyle}>
+          <FoodImage artId={artId} appearance="raw" width={width} />
+          <Animated.View
+            style={[
+              StyleSheet.absoluteFill,
+              { opacity, transitionProperty: 'opacity', transitionDuration: 900 },
+            ]}
+          >
+            <FoodImage artId={artId} appearance="cooked" width={width} />
           </Animated.View>
-        )}
+          {stage === 'overdone' && (
+            <Animated.View style={[StyleSheet.absoluteFill, { ...fadeIn, animationDuration: 900 }]}>
+              <FoodImage artId={artId} appearance="burnt" width={width} />
+            </Animated.View>
+          )}
+        </Animated.View>
       </Animated.View>
       {isDropping && <LottieLayer source={smokePuff} style={effectFrame} />}
     </View>
@@ -92,5 +85,6 @@ export function CookingFood({ artId, width, stage, flips, isNew = false }: Props
 }
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   food: { pointerEvents: 'none' },
 });

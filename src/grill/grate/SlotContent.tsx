@@ -45,7 +45,7 @@ export function SlotContent({
   dueColor,
   footer,
 }: Props) {
-  const shouldAnimate = useShouldAnimate();
+  const shouldPulse = useShouldAnimate(dueColor !== undefined);
   const scale = Math.min((grid.slotWidth - 4) / LABEL_SIZE.width, clamp(grid.scale * 0.8, 1, 1.5));
   const labelHeight = LABEL_SIZE.height * scale;
   const freeHeight = Math.max(0, grid.slotHeight - labelHeight - 2);
@@ -73,7 +73,7 @@ export function SlotContent({
             borderColor: colors[dueColor],
             boxShadow: `0 0 16px ${colors[dueColor]}88`,
           },
-          dueColor && shouldAnimate && pulse,
+          shouldPulse && pulse,
         ]}
       >
         <View style={{ paddingHorizontal: 6 * scale }}>

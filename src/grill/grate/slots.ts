@@ -3,7 +3,7 @@ import type { Size } from '../../ui/useLayoutSize';
 
 export const SLOT_COUNT = 12;
 
-/** On a phone this spreads the first items out from the middle, which leaves them room. */
+/** Spreads the first items out from the middle, which leaves them room. */
 const SLOT_FILL_ORDER = [4, 6, 8, 10, 0, 2, 3, 5, 1, 7, 9, 11];
 const COLUMN_COUNTS = [2, 3, 4, 6];
 const GRATE_PADDING = 8;
@@ -18,6 +18,7 @@ export function findFreeSlotIndex(items: { slotIndex: number }[]): number | null
 
 export interface SlotGrid {
   columnCount: number;
+  rowCount: number;
   slotWidth: number;
   slotHeight: number;
   /** The slot's size as a multiple of BASE_SLOT_SIZE. */
@@ -27,20 +28,45 @@ export interface SlotGrid {
 /** Chooses the grid that gives all slots the largest cards within `size`. */
 export function computeSlotGrid({ width, height }: Size): SlotGrid {
   const grids = COLUMN_COUNTS.map((columnCount) => {
+    const rowCount = SLOT_COUNT / columnCount;
     const slotWidth = (width - 2 * GRATE_PADDING) / columnCount;
-    const slotHeight = (height - 2 * GRATE_PADDING) / (SLOT_COUNT / columnCount);
+    const slotHeight = (height - 2 * GRATE_PADDING) / rowCount;
     const scale = Math.min(slotWidth / BASE_SLOT_SIZE.width, slotHeight / BASE_SLOT_SIZE.height);
-    return { columnCount, slotWidth, slotHeight, scale };
+    return { columnCount, rowCount, slotWidth, slotHeight, scale };
   });
   return grids.reduce((best, grid) => (grid.scale > best.scale ? grid : best));
 }
 
-export function getSlotFrame({ columnCount, slotWidth, slotHeight }: SlotGrid, slotIndex: number) {
+/** A wide grid is the transpose of a tall one, so items keep their neighbours when the phone turns. */
+function getSlotCell({ columnCount, rowCount }: SlotGrid, slotIndex: number) {
+  return columnCount < rowCount
+    ? { columnIndex: slotIndex % columnCount, rowIndex: Math.floor(slotIndex / columnCount) }
+    : { columnIndex: Math.floor(slotIndex / rowCount), rowIndex: slotIndex % rowCount };
+}
+
+/** Returns the slot at an offset from `slotIndex`, stopping at the edges of the grid. */
+function getOffsetSlotIndex(
+  grid: SlotGrid,
+  slotIndex: number,
+  columnOffset: number,
+  rowOffset: number,
+): number {
+  const { columnCount, rowCount } = grid;
+  const cell = getSlotCell(grid, slotIndex);
+  const columnIndex = clamp(cell.columnIndex + columnOffset, 0, columnCount - 1);
+  const rowIndex = clamp(cell.rowIndex + rowOffset, 0, rowCount - 1);
+  return columnCount < rowCount
+    ? rowIndex * columnCount + columnIndex
+    : columnIndex * rowCount + rowIndex;
+}
+
+export function getSlotFrame(grid: SlotGrid, slotIndex: number) {
+  const { columnIndex, rowIndex } = getSlotCell(grid, slotIndex);
   return {
-    left: GRATE_PADDING + (slotIndex % columnCount) * slotWidth,
-    top: GRATE_PADDING + Math.floor(slotIndex / columnCount) * slotHeight,
-    width: slotWidth,
-    height: slotHeight,
+    left: GRATE_PADDING + columnIndex * grid.slotWidth,
+    top: GRATE_PADDING + rowIndex * grid.slotHeight,
+    width: grid.slotWidth,
+    height: grid.slotHeight,
   };
 }
 
@@ -49,8 +75,8 @@ export function isSlotAboveFree(
   slotIndex: number,
   items: { slotIndex: number }[],
 ): boolean {
-  const aboveIndex = slotIndex - grid.columnCount;
-  return aboveIndex >= 0 && !items.some((item) => item.slotIndex === aboveIndex);
+  const aboveIndex = getOffsetSlotIndex(grid, slotIndex, 0, -1);
+  return aboveIndex !== slotIndex && !items.some((item) => item.slotIndex === aboveIndex);
 }
 
 /** Returns the slot nearest to `slotIndex` after moving it by `deltaX` and `deltaY` points. */
@@ -60,9 +86,6 @@ export function findDropSlotIndex(
   deltaX: number,
   deltaY: number,
 ): number {
-  const { columnCount, slotWidth, slotHeight } = grid;
-  const columnIndex = (slotIndex % columnCount) + Math.round(deltaX / slotWidth);
-  const rowIndex = Math.floor(slotIndex / columnCount) + Math.round(deltaY / slotHeight);
-  const lastRowIndex = SLOT_COUNT / columnCount - 1;
-  return clamp(rowIndex, 0, lastRowIndex) * columnCount + clamp(columnIndex, 0, columnCount - 1);
+  const columnOffset = Math.round(deltaX / grid.slotWidth);
+  return getOffsetSlotIndex(grid, slotIndex, columnOffset, Math.round(deltaY / grid.slotHeight));
 }

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigator } from '../../core/ScreenContext';
 import { layout } from '../../ui/layout';
@@ -6,7 +7,7 @@ import { Pressable } from '../../ui/Pressable';
 import { colors, radii, sizes } from '../../ui/theme';
 import { useGrill } from '../Grill';
 
-export function AddFoodButton() {
+export const AddFoodButton = memo(function AddFoodButton() {
   const { items } = useGrill();
   const { openScreen } = useNavigator();
 
@@ -19,7 +20,7 @@ export function AddFoodButton() {
       <Plus size={34} color={colors.textOnAccent} />
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,11 +1,11 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAlarms } from '../../alarms/Alarms';
 import { useStore, useStoreSelector } from '../../core/Store';
 import { Button } from '../../ui/Button';
 import { radii } from '../../ui/theme';
 import { useEventQueue } from '../events/EventQueue';
-import { SLOT_COUNT } from '../grate/slots';
 import { useGrill } from '../Grill';
 import { QuickStartButtons } from './QuickStartButtons';
 import { RestingChip } from './RestingChip';
@@ -16,19 +16,21 @@ export function GrillStrip({ hasQuickStart }: { hasQuickStart: boolean }) {
   const { items, restingItems } = useGrill();
   const { ringingAlarms, silenceAlarms } = useAlarms();
   const isRinging = useStoreSelector(ringingAlarms, (alarms) => alarms.length > 0);
-  const isFull = useStoreSelector(items, ({ length }) => length === SLOT_COUNT);
   const latestRestingFirst = [...useStore(restingItems)].sort(
     (a, b) => b.restedAtMs - a.restedAtMs,
   );
   const dueItemId = nextEvent?.isDue ? nextEvent.itemId : undefined;
-  const canQuickStart = hasQuickStart && !isFull;
+  const scrollRef = useRef<ScrollView>(null);
 
-  if (!isRinging && dueItemId === undefined && latestRestingFirst.length === 0 && !canQuickStart)
+  useEffect(() => {
+    if (isRinging) scrollRef.current?.scrollTo({ x: 0 });
+  }, [isRinging]);
+
+  if (!isRinging && dueItemId === undefined && latestRestingFirst.length === 0 && !hasQuickStart)
     return null;
   return (
-    // The key scrolls the row back to Silence when an alarm starts.
     <ScrollView
-      key={String(isRinging)}
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -57,7 +59,7 @@ export function GrillStrip({ hasQuickStart }: { hasQuickStart: boolean }) {
       {latestRestingFirst.map((item) => (
         <RestingChip key={item.id} item={item} />
       ))}
-      {canQuickStart && <QuickStartButtons appearance="chip" />}
+      {hasQuickStart && <QuickStartButtons appearance="chip" />}
     </ScrollView>
   );
 }

@@ -1,8 +1,13 @@
+import { memo } from 'react';
 import { RecentFoodButtons } from '../../catalog/RecentFoodButtons';
 import { useGrill } from '../Grill';
 
 /** One button per recent food, which places and starts it. */
-export function QuickStartButtons({ appearance }: { appearance: 'tile' | 'chip' }) {
+export const QuickStartButtons = memo(function QuickStartButtons({
+  appearance,
+}: {
+  appearance: 'tile' | 'chip';
+}) {
   const { addFood } = useGrill();
   return (
     <RecentFoodButtons
@@ -11,4 +16,4 @@ export function QuickStartButtons({ appearance }: { appearance: 'tile' | 'chip' 
       onPress={(selection) => addFood(selection, true)}
     />
   );
-}
+});

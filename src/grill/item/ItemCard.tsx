@@ -16,7 +16,7 @@ import { getStage } from '../timer/doneness';
 import { DUE_APPEARANCES, formatItemTime, getSideProgress } from './itemDisplay';
 import { ItemFood } from './ItemFood';
 
-const PROGRESS_STEP_COUNT = 32;
+const PROGRESS_STEP_COUNT = 20;
 
 function SideProgressBar({ item }: { item: GrillItem }) {
   const fraction = useTick((nowMs) => getSideProgress(item, nowMs, PROGRESS_STEP_COUNT));

@@ -5,9 +5,9 @@ import { HOUR_MS, MINUTE_MS } from '../../core/duration';
 import type { RouteParams } from '../../core/Navigator';
 import { useStore } from '../../core/Store';
 import { layout } from '../../ui/layout';
+import { usePlatformViews } from '../../ui/PlatformViews';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { usePickers } from '../../ui/TimePicker';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
 import { useIsTwoColumn } from '../../ui/useIsTwoColumn';
 import { usePlans } from '../Plans';
@@ -24,7 +24,7 @@ function suggestEatAtWallMs(nowWallMs: number): number {
 export function PlanEditorScreen({ planId }: RouteParams['planEditor']) {
   const { clock, device } = useCore();
   const { editor } = usePlans();
-  const { TimePicker } = usePickers();
+  const { TimePicker } = usePlatformViews();
   const isTwoColumn = useIsTwoColumn();
   const [initialDraft] = useState(() => editor.createDraft(planId));
   /** The picker's initial time while it is open. */

@@ -64,6 +64,7 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
   const fields = (
     <>
       <TextField
+        testID="plan-name"
         label="Name"
         placeholder="Name this dinner"
         variant="heading"
@@ -73,6 +74,7 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
       />
       <RadioGroup
         label="Plan mode"
+        isFullWidth
         options={MODE_OPTIONS}
         value={draft.mode}
         onChange={(mode) => editor.updateDraft({ mode })}

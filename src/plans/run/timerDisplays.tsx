@@ -34,7 +34,7 @@ interface Props {
 function TimerDisplay({ title, formatTime, formatCaption, dueColor }: Props) {
   const timeSize = clamp((useSafeAreaFrame().height - 300) / 5, 68, 112);
   return (
-    <View testID="current-step" style={{ paddingVertical: timeSize * 0.04 }}>
+    <View testID="current-step" collapsable={false} style={{ paddingVertical: timeSize * 0.04 }}>
       <Text
         role="heading"
         variant="heading"

@@ -7,6 +7,7 @@ import { useGrill } from '../../grill/Grill';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import type { EventBatch } from '../groupEvents';
+import { useDistanceLayout } from './useDistanceLayout';
 
 /** "+1 min" for the due items of `batch`, and "Silence" while any alarm rings. */
 export function AlarmButtons({ batch }: { batch: EventBatch | undefined }) {
@@ -16,6 +17,8 @@ export function AlarmButtons({ batch }: { batch: EventBatch | undefined }) {
   const dueEvents = batch?.filter(({ isDue }) => isDue) ?? [];
   const dueItemIds = dueEvents.flatMap(({ itemId }) => itemId ?? []);
   const variant = dueEvents.length > 0 ? 'inverse' : 'secondary';
+  // In Yoga, a growing child expands a content-sized row to its parent's width.
+  const buttonStyle = !useDistanceLayout().isLandscape && styles.button;
   return (
     <View style={layout.row}>
       {dueItemIds.length > 0 && (
@@ -24,7 +27,7 @@ export function AlarmButtons({ batch }: { batch: EventBatch | undefined }) {
           accessibilityLabel={`+1 min for ${joinSubjects(dueEvents)}`}
           variant={variant}
           onPress={() => dueItemIds.forEach(extendItem)}
-          style={styles.button}
+          style={buttonStyle}
         />
       )}
       {isRinging && (
@@ -33,7 +36,7 @@ export function AlarmButtons({ batch }: { batch: EventBatch | undefined }) {
           icon={BellOff}
           variant={variant}
           onPress={silenceAlarms}
-          style={styles.button}
+          style={buttonStyle}
         />
       )}
     </View>

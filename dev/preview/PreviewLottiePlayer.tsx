@@ -1,0 +1,46 @@
+import {
+  type DotLottieWorker,
+  DotLottieWorkerReact,
+  setWasmUrl,
+} from '@lottiefiles/dotlottie-react';
+import wasmUrl from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm?url';
+import { useEffect, useMemo, useState } from 'react';
+import type { LottiePlayerProps } from '../../src/ui/PlatformViews';
+
+// The default URL is a CDN. The worker cannot resolve a relative one.
+setWasmUrl(new URL(wasmUrl, location.href).href);
+
+// This player draws without the GPU. The loops are soft gradients, which need few pixels.
+const RENDER_CONFIGS = {
+  loop: { devicePixelRatio: 0.5, autoResize: true },
+  once: { devicePixelRatio: 1 },
+};
+
+export function PreviewLottiePlayer({
+  source,
+  isPlaying,
+  isLooping,
+  speed,
+  onFinish,
+}: LottiePlayerProps) {
+  const [player, setPlayer] = useState<DotLottieWorker | null>(null);
+  const json = useMemo(() => JSON.stringify(source), [source]);
+
+  useEffect(() => void (isPlaying ? player?.play() : player?.pause()), [player, isPlaying]);
+  useEffect(() => {
+    player?.addEventListener('complete', onFinish);
+    return () => player?.removeEventListener('complete', onFinish);
+  }, [player, onFinish]);
+
+  return (
+    <DotLottieWorkerReact
+      data={json}
+      autoplay
+      loop={isLooping}
+      speed={speed}
+      useFrameInterpolation={false}
+      renderConfig={RENDER_CONFIGS[isLooping ? 'loop' : 'once']}
+      dotLottieRefCallback={setPlayer}
+    />
+  );
+}
