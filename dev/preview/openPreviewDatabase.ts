@@ -9,11 +9,14 @@ const SAVE_DELAY_MS = 500;
 /** An in-memory SQLite database that is copied to localStorage, one character per byte. */
 export async function openPreviewDatabase(): Promise<Database> {
   const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });
+  const start = performance.now();
   const storedText = localStorage.getItem(STORAGE_KEY) ?? '';
   const storedBytes = new Uint8Array(storedText.length);
   for (let index = 0; index < storedText.length; index++)
     storedBytes[index] = storedText.charCodeAt(index);
   const connection = new sqlJs.Database(storedBytes);
+  // The launch benchmark subtracts this copy, which a phone does not make.
+  performance.measure('copy-database', { start });
   const database = createSqlJsDatabase(connection);
   let hasUnsavedChanges = false;
 

@@ -53,12 +53,15 @@ function BackToHome() {
 
 function Overlays({ routeName }: Pick<Route, 'routeName'>) {
   const safeAreaPadding = useSafeAreaPadding();
+  const isLandscape = SCREENS[routeName].presentation === 'landscape';
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlays, safeAreaPadding]}>
-      <View style={SCREENS[routeName].presentation !== 'landscape' && styles.headerArea}>
+      <View style={!isLandscape && styles.headerArea}>
         {!SCREENS[routeName].showsEvents && <AlarmBanner />}
       </View>
-      <ToastHost />
+      <View style={[styles.toastArea, isLandscape && styles.besideTitle]}>
+        <ToastHost />
+      </View>
       {routeName !== 'distance' && <TentPostureListener />}
     </View>
   );
@@ -108,5 +111,7 @@ export function ScreenRoot({
 const styles = StyleSheet.create({
   /** Keeps a toast below the screen's header. */
   headerArea: { minHeight: 52, pointerEvents: 'box-none' },
+  toastArea: { pointerEvents: 'box-none' },
+  besideTitle: { alignSelf: 'flex-end', marginRight: 44 },
   overlays: { gap: 8, marginTop: 6, pointerEvents: 'box-none' },
 });

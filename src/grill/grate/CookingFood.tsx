@@ -70,7 +70,7 @@ export function CookingFood({ artId, width, stage, flips, isNew = false }: Props
               { opacity, transitionProperty: 'opacity', transitionDuration: 900 },
             ]}
           >
-            <FoodImage artId={artId} appearance="cooked" width={width} />
+            {opacity > 0 && <FoodImage artId={artId} appearance="cooked" width={width} />}
           </Animated.View>
           {stage === 'overdone' && (
             <Animated.View style={[StyleSheet.absoluteFill, { ...fadeIn, animationDuration: 900 }]}>

@@ -14,15 +14,9 @@ import { Smoke } from './Smoke';
 
 const BAR_SPACING = 28;
 
-const Fire = memo(function Fire({ width, height, itemCount }: Size & { itemCount: number }) {
-  const intensity = itemCount / SLOT_COUNT;
-  const layerStyle = [getCoveringSquare({ width, height }), { opacity: 0.6 + 0.4 * intensity }];
-  const speed = 0.8 + 0.6 * intensity;
+const Bars = memo(function Bars({ width }: { width: number }) {
   return (
-    <View aria-hidden style={[layout.decorativeLayer, styles.fire]}>
-      <Image source={coalsImage} fadeDuration={0} style={styles.fullImage} />
-      <LottieLayer source={coalGlow} isLooping speed={speed} style={layerStyle} />
-      <LottieLayer source={hotSpots} isLooping speed={speed} style={layerStyle} />
+    <>
       <View style={styles.bars}>
         {Array.from({ length: Math.round(width / BAR_SPACING) }, (_, index) => (
           <Image
@@ -40,6 +34,20 @@ const Fire = memo(function Fire({ width, height, itemCount }: Size & { itemCount
         resizeMode="stretch"
         style={styles.fullImage}
       />
+    </>
+  );
+});
+
+const Fire = memo(function Fire({ width, height, itemCount }: Size & { itemCount: number }) {
+  const intensity = itemCount / SLOT_COUNT;
+  const layerStyle = [getCoveringSquare({ width, height }), { opacity: 0.6 + 0.4 * intensity }];
+  const speed = 0.8 + 0.6 * intensity;
+  return (
+    <View aria-hidden style={[layout.decorativeLayer, styles.fire]}>
+      <Image source={coalsImage} fadeDuration={0} style={styles.fullImage} />
+      <LottieLayer source={coalGlow} isLooping speed={speed} style={layerStyle} />
+      <LottieLayer source={hotSpots} isLooping speed={speed} style={layerStyle} />
+      <Bars width={width} />
       <Smoke size={{ width, height }} itemCount={itemCount} />
     </View>
   );

@@ -46,14 +46,17 @@ export function SlotContent({
   footer,
 }: Props) {
   const shouldPulse = useShouldAnimate(dueColor !== undefined);
-  const scale = Math.min((grid.slotWidth - 4) / LABEL_SIZE.width, clamp(grid.scale * 0.8, 1, 1.5));
+  const scale = Math.min(
+    (grid.slotWidth - 4) / LABEL_SIZE.width,
+    clamp(grid.slotHeight / (2 * LABEL_SIZE.height), 0.88, 1.5),
+  );
   const labelHeight = LABEL_SIZE.height * scale;
   const freeHeight = Math.max(0, grid.slotHeight - labelHeight - 2);
   const fittedWidth = Math.min(
     (freeHeight / (1 - FOOD_OVERLAP)) * FOOD_ASPECT_RATIO,
     grid.slotWidth,
   );
-  const foodWidth = hasRoomAbove ? Math.min(fittedWidth * 2, grid.slotWidth * 1.15) : fittedWidth;
+  const foodWidth = hasRoomAbove ? Math.min(fittedWidth * 1.5, grid.slotWidth * 1.1) : fittedWidth;
   const margin = (grid.slotHeight - labelHeight - getExposedHeight(fittedWidth)) / 2;
   const foodTop = margin + getExposedHeight(fittedWidth) - getExposedHeight(foodWidth);
   const isLongName = name.length > MAX_SHORT_NAME_LENGTH;

@@ -5,6 +5,6 @@ import { SLOT_COUNT } from './slots';
 
 /** Rising smoke over an area of `size`, denser with each item that is cooking. */
 export function Smoke({ size, itemCount }: { size: Size; itemCount: number }) {
-  const opacity = 0.3 + 0.7 * Math.sqrt(itemCount / SLOT_COUNT);
+  const opacity = 0.45 + 0.55 * Math.sqrt(itemCount / SLOT_COUNT);
   return <LottieLayer source={smoke} isLooping style={[getCoveringSquare(size), { opacity }]} />;
 }
