@@ -1,4 +1,6 @@
 import {
+  type DotLottie,
+  DotLottieReact,
   type DotLottieWorker,
   DotLottieWorkerReact,
   setWasmUrl,
@@ -23,7 +25,7 @@ export function PreviewLottiePlayer({
   speed,
   onFinish,
 }: LottiePlayerProps) {
-  const [player, setPlayer] = useState<DotLottieWorker | null>(null);
+  const [player, setPlayer] = useState<DotLottie | DotLottieWorker | null>(null);
   const json = useMemo(() => JSON.stringify(source), [source]);
 
   useEffect(() => void (isPlaying ? player?.play() : player?.pause()), [player, isPlaying]);
@@ -32,8 +34,10 @@ export function PreviewLottiePlayer({
     return () => player?.removeEventListener('complete', onFinish);
   }, [player, onFinish]);
 
+  // Each worker player receives the frame events of all others, so only the few loops use it.
+  const Player = isLooping ? DotLottieWorkerReact : DotLottieReact;
   return (
-    <DotLottieWorkerReact
+    <Player
       data={json}
       autoplay
       loop={isLooping}

@@ -23,7 +23,7 @@ export interface LottiePlayerProps {
 export interface PlatformViews {
   /** Presents itself over the screen for as long as it is mounted. */
   TimePicker: ComponentType<TimePickerProps>;
-  /** Fills its parent, and draws off the JavaScript thread. */
+  /** Fills its parent. */
   LottiePlayer: ComponentType<LottiePlayerProps>;
 }
 
