@@ -8,6 +8,7 @@ import { useStore } from '../../core/Store';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
+import { ListCell } from '../../ui/ListCell';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -115,6 +116,7 @@ export const FoodList = memo(function FoodList({
         />
       </View>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         testID="food-list"
         data={hasPainted ? rows : null}

@@ -6,6 +6,7 @@ import { useNavigator } from '../../core/ScreenContext';
 import { useStore } from '../../core/Store';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
+import { ListCell } from '../../ui/ListCell';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
@@ -46,6 +47,7 @@ export function PlansScreen() {
         <EmptyPlans />
       ) : (
         <FlashList
+          CellRendererComponent={ListCell}
           testID="plan-list"
           data={plans}
           renderItem={({ item }) => <PlanCard plan={item} />}
