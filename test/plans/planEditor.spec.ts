@@ -17,6 +17,10 @@ test('reorders steps by dragging', async ({ app }) => {
   await addStep(app, 'Corn');
   const { mouse } = app.page;
   const handles = app.screen.getByTestId('drag-handle');
+  // The list has just remounted, and ignores a press until it has measured and positioned its rows.
+  await app.page.waitForFunction(() =>
+    document.querySelector('[style*="position: absolute"] [data-testid="drag-handle"]'),
+  );
   await handles.first().hover();
   const target = await handles.nth(2).boundingBox();
   await mouse.down();
