@@ -1,4 +1,5 @@
 import { formatCountdown, formatOvertime } from '../../core/duration';
+import { joinNames } from '../../ui/joinNames';
 import type { ColorName } from '../../ui/theme';
 import type { CookEvent, CookEventKind, QueuedEvent } from './CookEvent';
 
@@ -78,7 +79,7 @@ const MAX_SUBJECTS_LENGTH = 44;
 export function joinSubjects(events: CookEvent[], namedCount = events.length): string {
   const parts = events.slice(0, namedCount).map(({ subject }) => subject);
   if (namedCount < events.length) parts.push(`${events.length - namedCount} more`);
-  const text = [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+  const text = joinNames(parts);
   const isTooLong = text.length > MAX_SUBJECTS_LENGTH && namedCount > 1;
   return isTooLong ? joinSubjects(events, namedCount - 1) : text;
 }

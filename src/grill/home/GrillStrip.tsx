@@ -2,7 +2,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAlarms } from '../../alarms/Alarms';
-import { useStore, useStoreSelector } from '../../core/Store';
+import { useIsRinging } from '../../alarms/useIsRinging';
+import { useStore } from '../../core/Store';
 import { Button } from '../../ui/Button';
 import { radii } from '../../ui/theme';
 import { useEventQueue } from '../events/EventQueue';
@@ -14,8 +15,8 @@ import { RestingChip } from './RestingChip';
 export function GrillStrip({ hasQuickStart }: { hasQuickStart: boolean }) {
   const [nextEvent] = useStore(useEventQueue());
   const { items, restingItems } = useGrill();
-  const { ringingAlarms, silenceAlarms } = useAlarms();
-  const isRinging = useStoreSelector(ringingAlarms, (alarms) => alarms.length > 0);
+  const { silenceAlarms } = useAlarms();
+  const isRinging = useIsRinging();
   const latestRestingFirst = [...useStore(restingItems)].sort(
     (a, b) => b.restedAtMs - a.restedAtMs,
   );

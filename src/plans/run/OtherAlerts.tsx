@@ -1,7 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { View } from 'react-native';
 import { useAlarms } from '../../alarms/Alarms';
-import { useStore, useStoreSelector } from '../../core/Store';
+import { useIsRinging } from '../../alarms/useIsRinging';
+import { useStore } from '../../core/Store';
 import type { QueuedEvent } from '../../grill/events/CookEvent';
 import { EventBar } from '../../grill/events/EventBar';
 import { useEventQueue } from '../../grill/events/EventQueue';
@@ -11,8 +12,8 @@ import { layout } from '../../ui/layout';
 
 /** Replaces the alarm banner: the due events other than `shownEvent`, and Silence. */
 export function OtherAlerts({ shownEvent }: { shownEvent?: QueuedEvent }) {
-  const { ringingAlarms, silenceAlarms } = useAlarms();
-  const isRinging = useStoreSelector(ringingAlarms, ({ length }) => length > 0);
+  const { silenceAlarms } = useAlarms();
+  const isRinging = useIsRinging();
   const events = useStore(useEventQueue()).filter(
     ({ id, isDue }) => isDue && id !== shownEvent?.id,
   );

@@ -6,7 +6,7 @@ import type { Core } from '../../core/Core';
 import { deriveStore } from '../../core/Store';
 import type { CookEvent, CookEventSource } from '../../grill/events/CookEvent';
 import type { Grill } from '../../grill/Grill';
-import { joinNames } from '../joinNames';
+import { joinNames } from '../../ui/joinNames';
 import { isPending, type PlanRun, type RunStep } from './PlanRun';
 import type { PlanRunner } from './PlanRunner';
 

@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { StyleSheet, View } from 'react-native';
 import { useAlarms } from '../../alarms/Alarms';
-import { useStore } from '../../core/Store';
+import { useIsRinging } from '../../alarms/useIsRinging';
 import { joinSubjects } from '../../grill/events/eventAppearances';
 import { useGrill } from '../../grill/Grill';
 import { Button } from '../../ui/Button';
@@ -12,8 +12,8 @@ import { useDistanceLayout } from './useDistanceLayout';
 /** "+1 min" for the due items of `batch`, and "Silence" while any alarm rings. */
 export function AlarmButtons({ batch }: { batch: EventBatch | undefined }) {
   const { extendItem } = useGrill().items;
-  const { ringingAlarms, silenceAlarms } = useAlarms();
-  const isRinging = useStore(ringingAlarms).length > 0;
+  const { silenceAlarms } = useAlarms();
+  const isRinging = useIsRinging();
   const dueEvents = batch?.filter(({ isDue }) => isDue) ?? [];
   const dueItemIds = dueEvents.flatMap(({ itemId }) => itemId ?? []);
   const variant = dueEvents.length > 0 ? 'inverse' : 'secondary';
