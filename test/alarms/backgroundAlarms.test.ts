@@ -15,12 +15,6 @@ describe.each(['android', 'ios'])('on %s', (os) => {
   const countAlerts = () =>
     app.audio.playAlarmSound.mock.calls.length + app.presentedNotifications.length;
 
-  async function revokePermission() {
-    await app.setAppState('background');
-    app.alarmSystem.permissions.allowsNotifications = false;
-    await app.setAppState('active');
-  }
-
   it('schedules flip, check and overdone for an untouched steak', () => {
     expect(listFirstAlarms(app)).toEqual([
       ['Flip Steak', 240],
@@ -85,14 +79,14 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(formatItemTime(app.getItem(itemId), app.services.core.ticker.get())).toBe('+1:00');
   });
 
-  it('hands a ringing alarm to the platform when the phone is locked', async () => {
+  it('transfers a ringing alarm to the platform on entering the background', async () => {
     await app.advanceSeconds(241);
     await app.setAppState('background');
     await app.advanceSeconds(20);
     expect(app.presentedNotifications).toMatchObject([{ title: 'Flip Steak' }]);
   });
 
-  it('does not hand a silenced alarm to the platform', async () => {
+  it('does not transfer a silenced alarm to the platform', async () => {
     await app.advanceSeconds(241);
     app.services.alarms.silenceAlarms();
     await app.setAppState('background');
@@ -100,8 +94,8 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(app.presentedNotifications).toEqual([]);
   });
 
-  it('alerts once, for the current state, about events that nothing presented', async () => {
-    await revokePermission();
+  it('alerts once, for the current state, about events that the platform did not present', async () => {
+    await app.revokeNotificationPermission();
     await app.terminateProcess();
     await app.advanceSeconds(900);
     await app.launchProcess();
@@ -109,12 +103,12 @@ describe.each(['android', 'ios'])('on %s', (os) => {
   });
 
   it('detects a revoked permission on the next foreground', async () => {
-    await revokePermission();
+    await app.revokeNotificationPermission();
     expect(app.services.alarms.permission.get()).toBe('denied');
   });
 
   it('still sounds in the app after the permission is revoked', async () => {
-    await revokePermission();
+    await app.revokeNotificationPermission();
     await app.advanceSeconds(240);
     expect(app.audio.playAlarmSound).toHaveBeenCalledTimes(1);
   });
@@ -132,11 +126,11 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(app.listScheduledAlarms()).toEqual([]);
   });
 
-  it('gives the platform a 6:00 alarm that needs no JavaScript after a reboot at 1:00', async () => {
+  it('presents a 6:00 alarm without JavaScript after a reboot at 1:00', async () => {
     await app.startFood('ribeye', { thickness: 'thick' });
     await app.advanceSeconds(60);
     await app.terminateProcess();
-    app.time.rebootDevice();
+    app.manualClock.rebootDevice();
     await app.advanceSeconds(300);
     expect(app.listPresentedAlarms()).toContainEqual(['Flip Ribeye', 360]);
   });
@@ -144,7 +138,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
   it.each([HOUR_MS, -HOUR_MS])(
     'moves the alarms with a wall clock change of %i ms',
     async (deltaMs) => {
-      app.time.shiftWallClock(deltaMs);
+      app.manualClock.shiftWallClock(deltaMs);
       await app.setAppState('background');
       expect(app.listScheduledAlarms()[0]).toEqual(['Flip Steak', 240 + deltaMs / 1000]);
     },

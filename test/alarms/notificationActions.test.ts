@@ -11,7 +11,7 @@ describe.each(['android', 'ios'])('on %s, without JavaScript running', (os) => {
     await app.terminateProcess();
   });
 
-  async function respondAfter(seconds, type) {
+  async function selectActionAfter(seconds, type) {
     await app.advanceSeconds(seconds);
     await app.selectNotificationAction(type);
   }
@@ -20,7 +20,7 @@ describe.each(['android', 'ios'])('on %s, without JavaScript running', (os) => {
     [250, 490],
     [300, 528],
   ])('Flipped at %i s schedules ready at %i s', async (flipSeconds, readySeconds) => {
-    await respondAfter(flipSeconds, 'flip');
+    await selectActionAfter(flipSeconds, 'flip');
     expect(app.listScheduledAlarms()).toEqual([
       ['Steak is ready', readySeconds],
       ['Steak is overdone', 576],
@@ -28,8 +28,8 @@ describe.each(['android', 'ios'])('on %s, without JavaScript running', (os) => {
   });
 
   it('+1 min and then Flipped schedule the extended ready time', async () => {
-    await respondAfter(250, 'extend');
-    await respondAfter(60, 'flip');
+    await selectActionAfter(250, 'extend');
+    await selectActionAfter(60, 'flip');
     expect(app.listScheduledAlarms()).toEqual([
       ['Steak is ready', 550],
       ['Steak is overdone', 648],
@@ -37,14 +37,14 @@ describe.each(['android', 'ios'])('on %s, without JavaScript running', (os) => {
   });
 
   it('Took it off schedules only the end of the rest', async () => {
-    await respondAfter(240, 'flip');
-    await respondAfter(250, 'take_off');
+    await selectActionAfter(240, 'flip');
+    await selectActionAfter(250, 'take_off');
     expect(app.listScheduledAlarms()).toEqual([['Steak is ready to serve', 790]]);
   });
 
   it('the next launch computes the alarms that native code had scheduled', async () => {
-    await respondAfter(250, 'extend');
-    await respondAfter(70, 'flip');
+    await selectActionAfter(250, 'extend');
+    await selectActionAfter(70, 'flip');
     const expectedAlarms = app.listScheduledAlarms();
     await app.advanceSeconds(100);
     await app.launchProcess();
@@ -52,7 +52,7 @@ describe.each(['android', 'ios'])('on %s, without JavaScript running', (os) => {
   });
 
   it('an action applies once although its removal from the queue is lost', async () => {
-    await respondAfter(250, 'extend');
+    await selectActionAfter(250, 'extend');
     jest
       .spyOn(app.alarmSystem.nativeModule, 'removeQueuedAlarmActions')
       .mockImplementation(() => {});
@@ -62,7 +62,7 @@ describe.each(['android', 'ios'])('on %s, without JavaScript running', (os) => {
   });
 
   it('an action stays queued until its effect is stored', async () => {
-    await respondAfter(250, 'extend');
+    await selectActionAfter(250, 'extend');
     app.database.faults.shouldFailWrites = true;
     await app.launchProcess();
     await app.terminateProcess();
@@ -72,23 +72,30 @@ describe.each(['android', 'ios'])('on %s, without JavaScript running', (os) => {
   });
 
   it('a tap on the notification does not ring again in the app', async () => {
-    await respondAfter(245, 'silence');
+    await selectActionAfter(245, 'silence');
     await app.launchProcess();
     expect(app.audio.playAlarmSound).not.toHaveBeenCalled();
   });
 });
 
-it.each(['android', 'ios'])('on %s, Flipped in the background ends a ringing alarm', async (os) => {
-  const app = await launchTestApp({ os });
-  await app.startFood('steak');
-  await app.advanceSeconds(241);
-  await app.setAppState('background');
-  await app.advanceSeconds(20);
+describe.each(['android', 'ios'])('on %s, Flipped in the background', (os) => {
+  let app;
+  beforeEach(async () => {
+    app = await launchTestApp({ os });
+    await app.startFood('steak');
+    await app.advanceSeconds(241);
+    await app.setAppState('background');
+    await app.advanceSeconds(20);
+    await app.selectNotificationAction('flip');
+  });
 
-  await app.selectNotificationAction('flip');
+  it('ends a ringing alarm', () => {
+    expect(app.services.alarms.ringingAlarms.get()).toEqual([]);
+  });
 
-  expect(app.services.alarms.ringingAlarms.get()).toEqual([]);
-  expect(app.listScheduledAlarms()[0]).toEqual(['Steak is ready', 501]);
+  it('replaces the flip alarm with the ready alarm', () => {
+    expect(app.listScheduledAlarms()[0]).toEqual(['Steak is ready', 501]);
+  });
 });
 
 it('does not ring again for a plan step whose alarm native code presented', async () => {

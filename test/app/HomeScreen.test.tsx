@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { ScreenRoot } from '../../src/app/ScreenRoot';
 import { TWELVE_FOOD_IDS } from '../support/foodIds';
+import { layOutGrate } from '../support/layOutGrate';
+import { pressButton } from '../support/pressControl';
 import { launchTestApp } from '../support/TestApp';
 
 let app;
@@ -32,38 +34,32 @@ async function renderHome({
       />
     </Profiler>,
   );
-  fireEvent(screen.getByTestId('grate').children[0], 'layout', {
-    nativeEvent: { layout: { width: 360, height: 500 } },
-  });
+  layOutGrate();
   handleCommit.mockClear();
 }
 
-async function advanceInSteps(seconds) {
+/** Uses one `act` per 100 ms, because React batches the updates of an `act` into one commit. */
+async function advanceSecondsInSteps(seconds) {
   for (let step = 0; step < seconds * 10; step++) await act(() => app.advanceSeconds(0.1));
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(app.flushTasks);
 }
 
 describe('with 12 items cooking', () => {
   it('commits once per second', async () => {
     await renderHome({ foodIds: TWELVE_FOOD_IDS });
-    await advanceInSteps(5);
+    await advanceSecondsInSteps(5);
     expect(handleCommit).toHaveBeenCalledTimes(5);
   });
 
   it('does not commit while it is covered', async () => {
     await renderHome({ foodIds: TWELVE_FOOD_IDS, isUncovered: false });
-    await advanceInSteps(5);
+    await advanceSecondsInSteps(5);
     expect(handleCommit).not.toHaveBeenCalled();
   });
 
   it('does not write to the database on a tick', async () => {
     await renderHome({ foodIds: TWELVE_FOOD_IDS });
     const expectedCount = app.database.getWriteCount();
-    await advanceInSteps(5);
+    await advanceSecondsInSteps(5);
     expect(app.database.getWriteCount()).toBe(expectedCount);
   });
 });
@@ -83,21 +79,29 @@ it.each([
 ])('links the banner for %o to %s', async (permissions, methodName) => {
   await renderHome({ permissions });
   const openSetting = jest.spyOn(app.alarmSystem.nativeModule, methodName);
-  await pressButton('Allow in system settings');
+  await pressButton(app, 'Allow in system settings');
   expect(openSetting).toHaveBeenCalledTimes(1);
+});
+
+it('shows the banner on the next foreground after the permission is revoked', async () => {
+  const bannerText = 'Alarms only sound while the app is open';
+  await renderHome();
+  expect(screen.queryByText(bannerText)).toBeNull();
+  await act(app.revokeNotificationPermission);
+  expect(screen.getByText(bannerText)).toBeOnTheScreen();
 });
 
 describe('the silent mode offer on iOS', () => {
   beforeEach(() => renderHome({ os: 'ios' }));
 
-  it('turns the setting on', async () => {
-    await pressButton('Turn on');
+  it('enables the setting', async () => {
+    await pressButton(app, 'Turn on');
     expect(app.services.settings.shouldRingInSilentMode.get()).toBe(true);
   });
 
   it('does not return after it is declined', async () => {
-    await pressButton('Not now');
-    await pressButton('Start Burger');
+    await pressButton(app, 'Not now');
+    await pressButton(app, 'Start Burger');
     expect(screen.queryByText('Ring in silent mode too?')).toBeNull();
   });
 });

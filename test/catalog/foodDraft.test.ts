@@ -13,7 +13,7 @@ it.each([
   ['90s', 90],
   ['0:10', 10],
   ['60:00', 3600],
-])('reads the side time "%s" as %i s', (sideTime, expected) => {
+])('parses the side time "%s" as %i s', (sideTime, expected) => {
   expect(parseDraft({ sideTime }).food.secondsPerSide).toBe(expected);
 });
 

@@ -5,9 +5,9 @@ import foods from '../../src/catalog/foods.json';
 
 const getFood = (foodId) => foods.find((food) => food.id === foodId);
 
-const toTestCases = (selectedFoods) => selectedFoods.map((food) => [food.id, food]);
+const buildTestCases = (selectedFoods) => selectedFoods.map((food) => [food.id, food]);
 
-const filterBySafetyClass = (...safetyClasses) =>
+const filterFoodsBySafetyClass = (...safetyClasses) =>
   foods.filter((food) => safetyClasses.includes(food.safetyClass));
 
 const listThicknesses = (food) =>
@@ -106,7 +106,7 @@ describe('food safety', () => {
     expect(getFood(foodId).safetyClass).toBe(expectedSafetyClass);
   });
 
-  it.each(toTestCases(filterBySafetyClass('poultry')))(
+  it.each(buildTestCases(filterFoodsBySafetyClass('poultry')))(
     'offers %s only as done at 74 °C',
     (_, food) => {
       expect(food.targetTempC).toEqual({ done: 74 });
@@ -121,18 +121,21 @@ describe('food safety', () => {
     expect(getFood('hot_dog').targetTempC).toEqual({ done: 74 });
   });
 
-  it.each(toTestCases(filterBySafetyClass('pork')))('offers %s at 63 °C or above', (_, food) => {
-    expect(Math.min(...Object.values(food.targetTempC))).toBeGreaterThanOrEqual(63);
-  });
+  it.each(buildTestCases(filterFoodsBySafetyClass('pork')))(
+    'offers %s at 63 °C or above',
+    (_, food) => {
+      expect(Math.min(...Object.values(food.targetTempC))).toBeGreaterThanOrEqual(63);
+    },
+  );
 
-  it.each(toTestCases(filterBySafetyClass('pork', 'whole_cut')))(
+  it.each(buildTestCases(filterFoodsBySafetyClass('pork', 'whole_cut')))(
     'rests %s for at least 180 s',
     (_, food) => {
       expect(food.restSeconds).toBeGreaterThanOrEqual(180);
     },
   );
 
-  it.each(toTestCases(filterBySafetyClass('fish', 'shellfish')))(
+  it.each(buildTestCases(filterFoodsBySafetyClass('fish', 'shellfish')))(
     'defaults %s to 63 °C',
     (_, food) => {
       expect(food.targetTempC[food.defaultDoneness]).toBe(63);

@@ -22,10 +22,12 @@ test('shows thickness in inches with °F', async ({ app }) => {
   await expect(app.getText('Medium 1 in')).toBeVisible();
 });
 
-test('keeps a label that is too long, and names the limit', async ({ app }) => {
+test('rejects a label that is too long without truncating it', async ({ app }) => {
+  const label = 'x'.repeat(21);
   await app.selectFood('Steak');
   await app.tapButton('Label and time');
-  await app.fillField('Label', 'x'.repeat(21));
+  await app.fillField('Label', label);
+  await expect(app.screen.getByRole('textbox', { name: 'Label', exact: true })).toHaveValue(label);
   await expect(app.getText('Use 20 characters or fewer')).toBeVisible();
   await expect(app.getButton('Place and start')).toBeDisabled();
 });

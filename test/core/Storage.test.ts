@@ -5,7 +5,7 @@ beforeEach(async () => {
   app = await launchTestApp();
 });
 
-const getToastMessage = () => app.services.core.toast.get()?.message;
+const getToastMessage = () => app.getToast()?.message;
 const readItemIds = () =>
   app.database.execute({ sql: 'SELECT id FROM grill_items ORDER BY rowid' }).map(({ id }) => id);
 
@@ -80,7 +80,7 @@ describe('a database that cannot be opened', () => {
     await app.restartProcess();
   });
 
-  it('leaves the scheduled alarms in place', () => {
+  it('keeps the scheduled alarms', () => {
     expect(app.listScheduledAlarms()).toContainEqual(['Flip Steak', 240]);
   });
 

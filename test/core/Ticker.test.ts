@@ -1,4 +1,3 @@
-import { formatCountdown, formatOvertime } from '../../src/core/duration';
 import { launchTestApp } from '../support/TestApp';
 
 it('ticks on the whole seconds before the next deadline', async () => {
@@ -14,22 +13,9 @@ it('ticks on the whole seconds before the next deadline', async () => {
   expect(offsetsMs).toEqual([1000, 2000]);
 });
 
-it('has no timeout after its last subscriber leaves', async () => {
+it('has no timeout after its last listener unsubscribes', async () => {
   const app = await launchTestApp();
   const unsubscribe = app.services.core.ticker.subscribe(() => {});
   unsubscribe();
   expect(app.clock.getTimeoutCount()).toBe(0);
-});
-
-it.each([
-  [240_000, '4:00'],
-  [1, '0:01'],
-  [-500, '0:00'],
-  [3_600_000, '60:00'],
-])('formats a countdown of %i ms as %s', (remainingMs, expected) => {
-  expect(formatCountdown(remainingMs)).toBe(expected);
-});
-
-it('rounds overtime down', () => {
-  expect(formatOvertime(45_999)).toBe('+0:45');
 });

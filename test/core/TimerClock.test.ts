@@ -15,22 +15,22 @@ const getRemainingSeconds = () =>
 
 describe.each([HOUR_MS, -HOUR_MS])('a wall clock change of %i ms', (deltaMs) => {
   it('shifts no countdown while the app runs', () => {
-    app.time.shiftWallClock(deltaMs);
+    app.manualClock.shiftWallClock(deltaMs);
     expect(getRemainingSeconds()).toBe(180);
   });
 
   it('shifts no countdown while the process is terminated', async () => {
     await app.terminateProcess();
-    app.time.shiftWallClock(deltaMs);
+    app.manualClock.shiftWallClock(deltaMs);
     await app.launchProcess();
     expect(getRemainingSeconds()).toBe(180);
   });
 
-  it('shifts no countdown after a later reboot, once the app has seen it', async () => {
-    app.time.shiftWallClock(deltaMs);
+  it('shifts no countdown after a later reboot, once the app has detected it', async () => {
+    app.manualClock.shiftWallClock(deltaMs);
     await app.setAppState('background');
     await app.terminateProcess();
-    app.time.rebootDevice();
+    app.manualClock.rebootDevice();
     await app.launchProcess();
     expect(getRemainingSeconds()).toBe(180);
   });
@@ -39,7 +39,7 @@ describe.each([HOUR_MS, -HOUR_MS])('a wall clock change of %i ms', (deltaMs) => 
 describe('after a reboot', () => {
   beforeEach(async () => {
     await app.terminateProcess();
-    app.time.rebootDevice();
+    app.manualClock.rebootDevice();
     await app.advanceSeconds(30);
   });
 
@@ -49,7 +49,7 @@ describe('after a reboot', () => {
   });
 
   it('clamps a negative wall clock delta', async () => {
-    app.time.shiftWallClock(-HOUR_MS);
+    app.manualClock.shiftWallClock(-HOUR_MS);
     await app.launchProcess();
     expect(getRemainingSeconds()).toBe(240);
   });

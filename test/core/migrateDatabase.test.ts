@@ -5,7 +5,7 @@ import { launchTestApp } from '../support/TestApp';
 
 const readVersion = (database) => database.execute({ sql: 'PRAGMA user_version' })[0].user_version;
 
-it('brings an empty database to the latest version', async () => {
+it('migrates an empty database to the latest version', async () => {
   const database = await createTestDatabase();
   migrateDatabase(database, MIGRATIONS);
   expect(readVersion(database)).toBe(MIGRATIONS.length);

@@ -10,7 +10,7 @@ beforeEach(async () => {
 });
 
 const listSounds = () => app.audio.playSoundEffect.mock.calls.flat();
-const executeSql = (sql) => app.database.openDatabase().execute({ sql });
+const executeSql = (sql) => app.database.execute({ sql });
 
 function startItem() {
   game.sendEvent({ type: 'RING_BELL' });
@@ -50,8 +50,11 @@ describe('beside the real grill', () => {
       await app.advanceSeconds(45);
     });
 
-    test('it sounds and pauses the round at that moment', () => {
+    test('it sounds', () => {
       expect(app.audio.playAlarmSound).toHaveBeenCalled();
+    });
+
+    test('it pauses the round at its deadline', () => {
       expect(game.round.get()).toMatchObject({ state: 'paused', elapsedMs: 40_000 });
     });
 
@@ -73,12 +76,22 @@ describe('pause', () => {
     expect(game.round.get()).toMatchObject({ state: 'paused', elapsedMs: 5000 });
   });
 
-  test('a paused round releases its timeout, the sizzle and the wake lock', () => {
-    const timeoutCount = app.clock.getTimeoutCount();
+  test('a paused round cancels its timeout', () => {
+    const expectedCount = app.clock.getTimeoutCount();
     startItem();
     game.sendEvent({ type: 'PAUSE' });
-    expect(app.clock.getTimeoutCount()).toBe(timeoutCount);
+    expect(app.clock.getTimeoutCount()).toBe(expectedCount);
+  });
+
+  test('a paused round stops the ambient sound', () => {
+    startItem();
+    game.sendEvent({ type: 'PAUSE' });
     expect(app.audio.stopAmbientSound).toHaveBeenCalledTimes(1);
+  });
+
+  test('a paused round releases the wake lock', () => {
+    startItem();
+    game.sendEvent({ type: 'PAUSE' });
     expect(app.device.setKeepAwake.mock.calls).toEqual([[true], [false]]);
   });
 });

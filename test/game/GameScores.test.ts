@@ -9,7 +9,7 @@ beforeEach(async () => {
   scores = createGameScores(app.services.core);
 });
 
-test('the best score survives a restart', async () => {
+test('the best score persists across a restart', async () => {
   [300, 900, -60].forEach((score) => scores.recordScore(score, 0));
   await app.restartProcess();
   expect(app.services.game.getBestScore()).toBe(900);

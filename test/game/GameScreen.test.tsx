@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScreenRoot } from '../../src/app/ScreenRoot';
+import { layOutGrate } from '../support/layOutGrate';
 import { launchTestApp } from '../support/TestApp';
 
 const navigator = { interceptBack: () => () => {} };
@@ -13,8 +14,7 @@ function buildScreen(isFocused) {
 beforeEach(async () => {
   ({ services } = await launchTestApp());
   render(buildScreen(true));
-  const layout = { width: 366, height: 480 };
-  fireEvent(screen.getByTestId('grate').children[0], 'layout', { nativeEvent: { layout } });
+  layOutGrate();
   fireEvent.press(screen.getByRole('button', { name: 'Ring the bell to start' }));
 });
 

@@ -29,7 +29,7 @@ test('the needle is in the middle of the flip window when the flip is due', asyn
   }).toPass({ timeout: 10_000 });
 });
 
-test('a perfect flip shows a floating score for a moment', async ({ app }) => {
+test('a perfect flip shows a floating score for at most 1 s', async ({ app }) => {
   const game = await startRound(app);
   await game.takeOrder();
   await app.skipSeconds(10);
@@ -66,10 +66,16 @@ test('a real alarm shows over the round and pauses it', async ({ app }) => {
   await expect(app.getButton('Resume')).toBeVisible();
 });
 
-test('a new best score is celebrated, and shown after a reload', async ({ app }) => {
+test('Results mark a new best score', async ({ app }) => {
   const game = await startRound(app);
   await game.autoplaySeconds(180, 4);
   await expect(app.getText('New best score')).toBeVisible();
+});
+
+test('the best score is shown after a reload', async ({ app }) => {
+  const game = await startRound(app);
+  await game.autoplaySeconds(180, 4);
+  await app.getText('New best score').waitFor();
   const scoreText = await game.finalScore.textContent();
   await app.page.reload();
   await game.openGame();

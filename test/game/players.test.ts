@@ -10,19 +10,21 @@ function chooseOrderEvent({ items, orders }) {
   return orders.length > 0 ? { type: 'TAKE_ORDER', orderId: orders[0].id } : { type: 'RING_BELL' };
 }
 
-/** Taps an item `reactionMs` after its card asks for a tap, and otherwise fills the grate. */
-function createAttentivePlayer(reactionMs) {
+/** Taps an item `reactionMs` after it leaves the `waiting` phase, and otherwise fills the grate. */
+function createReactivePlayer(reactionMs) {
   return {
     intervalMs: 400,
     chooseEvent(round, nowMs) {
-      const item = round.items.find((each) => getItemPhase(each, nowMs - reactionMs) !== 'waiting');
+      const item = round.items.find(
+        (candidate) => getItemPhase(candidate, nowMs - reactionMs) !== 'waiting',
+      );
       return item ? { type: 'TAP_ITEM', itemId: item.id } : chooseOrderEvent(round);
     },
   };
 }
 
-/** Keeps the grate full and taps its slots in turn, without looking at them. */
-function createTappingPlayer(intervalMs) {
+/** Keeps the grate full and taps its slots in index order, regardless of their state. */
+function createRoundRobinPlayer(intervalMs) {
   let tapCount = 0;
   return {
     intervalMs,
@@ -38,18 +40,18 @@ function createTappingPlayer(intervalMs) {
 const simulateScore = (seed, player) => computeScore(simulatePlayer(seed, player).outcomes);
 
 describe.each(SEEDS)('with seed %i', (seed) => {
-  const wellTimedScore = simulateScore(seed, createAttentivePlayer(400));
+  const wellTimedScore = simulateScore(seed, createReactivePlayer(400));
 
-  test.each([100, 200, 400, 800])('well-timed play beats a tap every %i ms', (intervalMs) => {
-    expect(wellTimedScore).toBeGreaterThan(simulateScore(seed, createTappingPlayer(intervalMs)));
+  test.each([100, 200, 400, 800])('well-timed play outscores a tap every %i ms', (intervalMs) => {
+    expect(wellTimedScore).toBeGreaterThan(simulateScore(seed, createRoundRobinPlayer(intervalMs)));
   });
 
-  test('well-timed play beats reacting after 5 seconds', () => {
-    expect(wellTimedScore).toBeGreaterThan(simulateScore(seed, createAttentivePlayer(5000)));
+  test('well-timed play outscores reacting after 5 seconds', () => {
+    expect(wellTimedScore).toBeGreaterThan(simulateScore(seed, createReactivePlayer(5000)));
   });
 
   test('well-timed play misses no order', () => {
-    const { outcomes } = simulatePlayer(seed, createAttentivePlayer(400));
+    const { outcomes } = simulatePlayer(seed, createReactivePlayer(400));
     expect(countOutcomes(outcomes, 'order_timeout')).toBe(0);
   });
 });

@@ -4,7 +4,7 @@ import { pickDish } from '../../src/game/round/menu';
 import { createRound, ROUND_DURATION_MS } from '../../src/game/round/Round';
 import { advanceRound, applyRoundEvent } from '../../src/game/round/roundMachine';
 import { computeScore, countOutcomes } from '../../src/game/round/scoring';
-import { startRound } from './simulatePlayer';
+import { startRound } from './startRound';
 
 const RING_BELL = { type: 'RING_BELL' };
 
@@ -27,7 +27,12 @@ function tapItem(round, timesMs) {
 }
 
 describe('orders', () => {
-  test('nothing happens before the bell', () => {
+  function sampleDishes() {
+    const generateRandom = createRandom(1);
+    return Array.from({ length: 300 }, () => pickDish(generateRandom));
+  }
+
+  test('an idle round does not advance', () => {
     const round = createRound(createRandom(1));
     expect(advanceRound(round, 60_000)).toBe(round);
   });
@@ -38,7 +43,7 @@ describe('orders', () => {
 
   test('the bell calls extra orders up to the queue limit of 5', () => {
     let round = startRound();
-    for (let ring = 0; ring < 9; ring += 1) round = applyRoundEvent(round, RING_BELL, 0);
+    for (let index = 0; index < 9; index += 1) round = applyRoundEvent(round, RING_BELL, 0);
     expect(round.orders).toHaveLength(5);
   });
 
@@ -55,11 +60,12 @@ describe('orders', () => {
     expect(advanceRound(round, expectedMs).orders).toHaveLength(2);
   });
 
-  test('orders are free foods that total 8 to 15 minutes', () => {
-    const generateRandom = createRandom(1);
-    for (let sample = 0; sample < 300; sample += 1) {
-      const { food, cookTime } = pickDish(generateRandom);
-      expect(food.packId).toBe('core');
+  test('orders are free foods', () => {
+    for (const { food } of sampleDishes()) expect(food.packId).toBe('core');
+  });
+
+  test('orders total 8 to 15 minutes', () => {
+    for (const { cookTime } of sampleDishes()) {
       expect(cookTime.totalMs).toBeGreaterThanOrEqual(480_000);
       expect(cookTime.totalMs).toBeLessThanOrEqual(900_000);
     }
@@ -80,7 +86,7 @@ describe('orders', () => {
 
   test('a full grate leaves the 13th order in the queue', () => {
     let round = startRound();
-    for (let item = 0; item < 12; item += 1) {
+    for (let index = 0; index < 12; index += 1) {
       round = applyRoundEvent(takeFirstOrder(round), RING_BELL, 0);
     }
     round = takeFirstOrder(round);
@@ -191,21 +197,25 @@ describe('for any sequence of taps', () => {
   test('the score is 100 × served + 20 × flip bonuses − 50 × burnt − 30 × timeouts', () => {
     checkEveryStep(20, (round, event, atMs) => {
       // The counts come from the items and orders, independently of the outcome log.
-      const advanced = advanceRound(round, atMs);
+      const advancedRound = advanceRound(round, atMs);
       const countOverdone = ({ items }) => items.filter(({ state }) => state === 'overdone').length;
-      const burntCount = countOverdone(advanced) - countOverdone(round);
-      const timeoutCount = round.orders.filter((order) => !advanced.orders.includes(order)).length;
+      const burntCount = countOverdone(advancedRound) - countOverdone(round);
+      const timeoutCount = round.orders.filter(
+        (order) => !advancedRound.orders.includes(order),
+      ).length;
 
-      const next = applyRoundEvent(advanced, event, atMs);
-      const before = advanced.items.find(({ id }) => id === event.itemId);
-      const after = next.items.find(({ id }) => id === event.itemId);
-      const isServed = before?.state === 'ready' && !after;
+      const nextRound = applyRoundEvent(advancedRound, event, atMs);
+      const previousItem = advancedRound.items.find(({ id }) => id === event.itemId);
+      const nextItem = nextRound.items.find(({ id }) => id === event.itemId);
+      const isServed = previousItem?.state === 'ready' && !nextItem;
       const hasBonus =
-        after?.side > before?.side &&
-        before.totalElapsedMs === before.sideStartElapsedMs &&
-        Math.abs(after.totalElapsedMs - before.totalElapsedMs - before.sideTargetMs) <= 90_000;
+        nextItem?.side > previousItem?.side &&
+        previousItem.totalElapsedMs === previousItem.sideStartElapsedMs &&
+        Math.abs(
+          nextItem.totalElapsedMs - previousItem.totalElapsedMs - previousItem.sideTargetMs,
+        ) <= 90_000;
 
-      expect(getScore(next) - getScore(round)).toBe(
+      expect(getScore(nextRound) - getScore(round)).toBe(
         100 * Number(isServed) + 20 * Number(hasBonus) - 50 * burntCount - 30 * timeoutCount,
       );
     });

@@ -1,11 +1,6 @@
-import { createRandom } from '../../scripts/createRandom';
-import { createRound, ROUND_DURATION_MS } from '../../src/game/round/Round';
+import { ROUND_DURATION_MS } from '../../src/game/round/Round';
 import { advanceRound, applyRoundEvent } from '../../src/game/round/roundMachine';
-
-/** Returns a round that started at timer time 0, so that timer time equals round time. */
-export function startRound(seed = 1) {
-  return applyRoundEvent(createRound(createRandom(seed)), { type: 'RING_BELL' }, 0);
-}
+import { startRound } from './startRound';
 
 /** Plays a whole round with at most one event every `intervalMs`, and returns the finished round. */
 export function simulatePlayer(seed, { intervalMs, chooseEvent }) {

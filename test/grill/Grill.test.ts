@@ -8,8 +8,6 @@ beforeEach(async () => {
   grill = app.services.grill;
 });
 
-const getToast = () => app.services.core.toast.get();
-
 describe('slots', () => {
   it('reject a 13th item', async () => {
     for (const foodId of [...TWELVE_FOOD_IDS, 'steak']) await app.startFood(foodId);
@@ -29,9 +27,9 @@ describe('slots', () => {
   });
 });
 
-it('says that the timer carries on after an extra flip', async () => {
+it('shows a message after an extra flip', async () => {
   grill.items.flipItem(await app.startFood('steak'));
-  expect(getToast().message).toBe('Extra flip. The timer carries on.');
+  expect(app.getToast().message).toBe('Extra flip. The timer carries on.');
 });
 
 describe.each(['flipItem', 'takeOffItem'])('Undo of %s', (methodName) => {
@@ -47,32 +45,32 @@ describe.each(['flipItem', 'takeOffItem'])('Undo of %s', (methodName) => {
     grill.items[methodName](itemId);
     await app.advanceSeconds(1);
 
-    getToast().action.onPress();
+    app.getToast().action.onPress();
     await app.flushTasks();
 
     expect(readState()).toEqual(expectedState);
   });
 
-  it('rings an alarm that fell due before the undo', async () => {
+  it('rings an alarm that became due before the undo', async () => {
     grill.items[methodName](itemId);
     await app.advanceSeconds(3);
 
-    getToast().action.onPress();
+    app.getToast().action.onPress();
     await app.flushTasks();
 
     expect(app.audio.playAlarmSound.mock.calls).toEqual([['alarm_flip', 1]]);
   });
 
-  it('is withdrawn when the phone is locked', async () => {
+  it('is withdrawn on entering the background', async () => {
     grill.items[methodName](itemId);
     await app.setAppState('background');
-    expect(getToast()).toBeNull();
+    expect(app.getToast()).toBeNull();
   });
 
   it('is withdrawn when another item is placed', async () => {
     grill.items[methodName](itemId);
     await app.startFood('corn');
-    expect(getToast()).toBeNull();
+    expect(app.getToast()).toBeNull();
   });
 });
 
@@ -94,7 +92,7 @@ describe('resting', () => {
     expect(grill.restingItems.get()).toEqual([]);
   });
 
-  it('leaves the strip 30 minutes after it ends', async () => {
+  it('is removed 30 minutes after it ends', async () => {
     grill.items.takeOffItem(await app.startFood('steak'));
     await app.advanceSeconds(35 * 60);
     expect(grill.restingItems.get()).toEqual([]);
@@ -102,7 +100,7 @@ describe('resting', () => {
 });
 
 describe('a rating', () => {
-  function serveAndRate(itemId, rating) {
+  function takeOffAndRateItem(itemId, rating) {
     grill.items.takeOffItem(itemId);
     grill.restingItems.rateItem(itemId, rating);
   }
@@ -113,13 +111,13 @@ describe('a rating', () => {
     ['steak', 'overdone', 216_000],
     ['burger', 'overdone', 300_000],
   ])('of %s as %s makes its next side %i ms', async (foodId, rating, expected) => {
-    serveAndRate(await app.startFood(foodId), rating);
+    takeOffAndRateItem(await app.startFood(foodId), rating);
     expect(app.getItem(await app.startFood(foodId)).sideTargetMs).toBe(expected);
   });
 
   it('counts once for items that cooked together', async () => {
     for (const itemId of [await app.startFood('steak'), await app.startFood('steak')])
-      serveAndRate(itemId, 'underdone');
+      takeOffAndRateItem(itemId, 'underdone');
     expect(app.getItem(await app.startFood('steak')).timePercent).toBe(110);
   });
 });

@@ -4,7 +4,7 @@ import { test } from '../support/PreviewPage';
 
 test('cooks steak, chicken and corn to the end, with a reload in the middle', async ({ app }) => {
   let elapsedSeconds = 0;
-  async function confirmAt(seconds, title, buttonName) {
+  async function confirmEventAt(seconds, title, buttonName) {
     await app.skipSeconds(seconds - elapsedSeconds);
     elapsedSeconds = seconds;
     await expect(app.nextAction).toContainText(title);
@@ -13,16 +13,16 @@ test('cooks steak, chicken and corn to the end, with a reload in the middle', as
   await app.openApp();
   for (const name of ['Steak', 'Chicken breast', 'Corn']) await app.addFood(name);
 
-  await confirmAt(180, 'Flip Corn', 'Flipped');
-  await confirmAt(240, 'Flip Steak', 'Flipped');
+  await confirmEventAt(180, 'Flip Corn', 'Flipped');
+  await confirmEventAt(240, 'Flip Steak', 'Flipped');
   await app.page.reload();
   await expect(app.cards).toHaveText([/Steak\s*4:00/, /Chicken breast\s*3:30/, /Corn\s*2:00/]);
-  await confirmAt(360, 'Flip Corn', 'Flipped');
-  await confirmAt(450, 'Flip Chicken breast', 'Flipped');
-  await confirmAt(480, 'Take off Steak', 'Took it off');
-  await confirmAt(540, 'Flip Corn', 'Flipped');
-  await confirmAt(720, 'Take off Corn', 'Took it off');
-  await confirmAt(900, "Check it's 74 °C inside", 'Took it off');
+  await confirmEventAt(360, 'Flip Corn', 'Flipped');
+  await confirmEventAt(450, 'Flip Chicken breast', 'Flipped');
+  await confirmEventAt(480, 'Take off Steak', 'Took it off');
+  await confirmEventAt(540, 'Flip Corn', 'Flipped');
+  await confirmEventAt(720, 'Take off Corn', 'Took it off');
+  await confirmEventAt(900, "Check it's 74 °C inside", 'Took it off');
 
   await expect(app.getText('Tap + to put food on the grill')).toBeVisible();
 });
@@ -78,7 +78,7 @@ test.describe('with a steak cooking', () => {
     await app.tapButton('Start Steak');
   });
 
-  async function dragFrom(page, locator, deltaX, deltaY, holdMs = 0) {
+  async function dragElement(page, locator, deltaX, deltaY, holdMs = 0) {
     const { x, y, width, height } = await locator.boundingBox();
     await page.mouse.move(x + width / 2, y + height / 2);
     await page.mouse.down();
@@ -89,17 +89,17 @@ test.describe('with a steak cooking', () => {
 
   test('a long press and a drag move the card to another slot', async ({ app }) => {
     const { x, width } = await app.cards.boundingBox();
-    await dragFrom(app.page, app.cards, width * 0.8, 0, 1000);
+    await dragElement(app.page, app.cards, width * 0.8, 0, 1000);
     await expect.poll(async () => (await app.cards.boundingBox()).x).toBeCloseTo(x + width, 0);
   });
 
   test('dragging the sheet down closes it', async ({ app }) => {
     await app.cards.click();
-    await dragFrom(app.page, app.screen.getByRole('heading'), 0, 240);
+    await dragElement(app.page, app.screen.getByRole('heading'), 0, 240);
     await expect(app.getButton('Add food')).toBeVisible();
   });
 
-  test('Pause holds the countdown', async ({ app }) => {
+  test('Pause stops the countdown', async ({ app }) => {
     await app.cards.click();
     await app.tapButton('Pause');
     await app.skipSeconds(100);

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../support/pressControl';
 import { renderScreen } from '../support/renderScreen';
 import { launchTestApp } from '../support/TestApp';
 
@@ -6,13 +7,7 @@ async function openPacks(params = {}) {
   const app = await launchTestApp();
   const navigator = renderScreen(app, 'packs', params);
   await act(app.flushTasks);
-
-  async function tapButton(name) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await act(app.flushTasks);
-  }
-
-  return { app, navigator, tapButton };
+  return { app, navigator };
 }
 
 describe('PacksScreen', () => {
@@ -42,38 +37,45 @@ describe('PacksScreen', () => {
     expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
   });
 
-  it('buys the selected pack and stays open', async () => {
-    const { navigator, tapButton } = await openPacks();
+  it('buys the selected pack', async () => {
+    const { app } = await openPacks();
     fireEvent.press(screen.getByRole('radio', { name: /^Vegetarian pack/ }));
 
-    await tapButton('Buy for $2.99');
+    await pressButton(app, 'Buy for $2.99');
 
     expect(screen.getByRole('radio', { name: 'Vegetarian pack, Owned' })).toBeChecked();
+  });
+
+  it('stays open after a purchase without packId', async () => {
+    const { app, navigator } = await openPacks();
+
+    await pressButton(app, 'Buy for $2.99');
+
     expect(navigator.closeScreen).not.toHaveBeenCalled();
   });
 
   it('shows a pending purchase as waiting for approval', async () => {
-    const { app, tapButton } = await openPacks();
+    const { app } = await openPacks();
     app.packStore.setBehavior('pending');
 
-    await tapButton(/^Buy/);
+    await pressButton(app, /^Buy/);
 
     expect(screen.getByText(/^Waiting for approval/)).toBeOnTheScreen();
   });
 
   it('closes once the pack of packId is owned', async () => {
-    const { navigator, tapButton } = await openPacks({ packId: 'pack_vegetarian' });
+    const { app, navigator } = await openPacks({ packId: 'pack_vegetarian' });
 
-    await tapButton(/^Buy/);
+    await pressButton(app, /^Buy/);
 
     expect(navigator.closeScreen).toHaveBeenCalledTimes(1);
   });
 
   it('stays open when the purchase of packId is cancelled', async () => {
-    const { app, navigator, tapButton } = await openPacks({ packId: 'pack_vegetarian' });
+    const { app, navigator } = await openPacks({ packId: 'pack_vegetarian' });
     app.packStore.setBehavior('cancelled');
 
-    await tapButton(/^Buy/);
+    await pressButton(app, /^Buy/);
 
     expect(navigator.closeScreen).not.toHaveBeenCalled();
     expect(screen.getByRole('button', { name: /^Buy/ })).toBeEnabled();

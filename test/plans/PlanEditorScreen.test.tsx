@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { pressButton } from '../support/pressControl';
 import { renderScreen } from '../support/renderScreen';
 import { launchPlanApp, parseTime } from './planFixtures';
 
@@ -13,7 +14,6 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 const getDraft = () => app.services.plans.editor.draft.get();
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 describe('accessibility actions of a step', () => {
   it.each([
@@ -31,9 +31,9 @@ describe('accessibility actions of a step', () => {
 });
 
 describe('the iOS time picker', () => {
-  beforeEach(() => {
+  beforeEach(async () => {
     renderScreen(app, 'planEditor');
-    pressButton(/^Set a time to eat/);
+    await pressButton(app, /^Set a time to eat/);
     fireEvent(
       screen.UNSAFE_getByType(DateTimePicker),
       'valueChange',
@@ -42,25 +42,25 @@ describe('the iOS time picker', () => {
     );
   });
 
-  it('sets the eat-at time on confirmation', () => {
-    pressButton('Set time');
+  it('sets the eat-at time on confirmation', async () => {
+    await pressButton(app, 'Set time');
     expect(getDraft().eatAtWallMs).toBe(parseTime('19:15'));
   });
 
-  it('changes nothing on cancellation', () => {
-    pressButton('Cancel');
+  it('changes nothing on cancellation', async () => {
+    await pressButton(app, 'Cancel');
     expect(getDraft().eatAtWallMs).toBeNull();
   });
 });
 
 describe('the Android time picker', () => {
   let openDialog;
-  beforeEach(() => {
+  beforeEach(async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
     openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
     renderScreen(app, 'planEditor');
-    pressButton(/^Set a time to eat/);
+    await pressButton(app, /^Set a time to eat/);
   });
 
   it('sets the eat-at time on confirmation', () => {
@@ -68,9 +68,9 @@ describe('the Android time picker', () => {
     expect(getDraft().eatAtWallMs).toBe(parseTime('19:15'));
   });
 
-  it('opens again after a dismissal', () => {
+  it('opens again after a dismissal', async () => {
     act(() => openDialog.mock.lastCall[0].onDismiss());
-    pressButton(/^Set a time to eat/);
+    await pressButton(app, /^Set a time to eat/);
     act(() => openDialog.mock.lastCall[0].onDismiss());
     expect(openDialog).toHaveBeenCalledTimes(2);
   });

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { launchTestApp } from '../support/TestApp';
 
-/** The wall time of "19:00" on the test app's first day. */
+/** Returns the wall timestamp of `time`, such as "19:00", on the test app's first day. */
 export const parseTime = (time) => new Date(`2027-06-05T${time}`).getTime();
 
 const formatTime = (wallMs) => new Date(wallMs).toTimeString().slice(0, 8).replace(/:00$/, '');
 
-/** The test app, with shortcuts for plans. A step is a food id, or an object with `foodId`. */
+/** The test app, with methods for plans. A step is a food id, or an object with `foodId`. */
 export async function launchPlanApp(options = {}) {
   const app = await launchTestApp(options);
 
@@ -49,8 +49,7 @@ export async function launchPlanApp(options = {}) {
     getFirstItem: () => app.services.grill.items.get()[0],
     listGrillFoods: () => app.services.grill.items.get().map(({ foodId }) => foodId),
     listEventKinds: () => app.services.eventQueue.get().map(({ kind }) => kind),
-    getToast: () => app.services.core.toast.get(),
-    advanceTo: (time) => app.time.advanceMs(parseTime(time) - app.clock.getWallMs()),
+    advanceClockTo: (time) => app.manualClock.advanceMs(parseTime(time) - app.clock.getWallMs()),
 
     listPlans() {
       app.services.plans.loadNextPage();

@@ -73,7 +73,7 @@ export async function setEatAtTime(app: PreviewPage, time: string) {
   await app.tapButton('Set time');
 }
 
-/** Waits `seconds`, then taps the button. */
+/** Advances the clock by `seconds`, then taps `buttonName`. */
 export async function tapAfter(app: PreviewPage, seconds: number, buttonName: string) {
   await app.skipSeconds(seconds);
   await app.tapButton(buttonName);

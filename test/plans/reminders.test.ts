@@ -42,40 +42,38 @@ describe('a 40-minute plan for 19:00', () => {
   });
 
   it('keeps the times of day when the wall clock changes', async () => {
-    await app.setAppState('background');
-    app.time.shiftWallClock(HOUR_MS);
-    await app.setAppState('active');
+    await app.shiftWallClockInBackground(HOUR_MS);
     expect(app.listAlarmTimes()).toEqual(['18:05 Light the grill', '18:20 Start cooking']);
   });
 
   it('adds an event one hour before a reminder is due', async () => {
-    await app.advanceTo('17:04:59');
+    await app.advanceClockTo('17:04:59');
     expect(app.listEventKinds()).toEqual([]);
-    await app.advanceTo('17:05');
+    await app.advanceClockTo('17:05');
     expect(app.listEventKinds()).toEqual(['light_grill']);
   });
 
   it('starts the preheat when "Light the grill" is confirmed', async () => {
-    await app.advanceTo('18:06');
+    await app.advanceClockTo('18:06');
     await app.confirmNextEvent();
     expect(app.listEventKinds()).toEqual(['preheat', 'start_plan']);
   });
 
   it('cancels "Light the grill" when the preheat is started directly', async () => {
-    await app.advanceTo('18:00');
+    await app.advanceClockTo('18:00');
     app.services.grill.preheat.startPreheat();
     await app.flushTasks();
     expect(app.listAlarmTimes(/Light/)).toEqual([]);
   });
 
   it('starts the run when "Start cooking" is confirmed', async () => {
-    await app.advanceTo('18:20');
+    await app.advanceClockTo('18:20');
     await app.confirmNextEvent();
     expect(app.getRun().planId).toBe(plan.id);
   });
 
   it('asks before "Start cooking" replaces another run', async () => {
-    await app.advanceTo('18:20');
+    await app.advanceClockTo('18:20');
     await app.runPlan(['corn'], { name: 'Starter' });
     app.services.eventQueue.get().at(-1).onConfirm();
     expect(app.getRun().name).toBe('Starter');
@@ -92,7 +90,7 @@ describe('a 40-minute plan for 19:00', () => {
   });
 
   it('restores only the future reminders when the run is abandoned', async () => {
-    await app.advanceTo('18:10');
+    await app.advanceClockTo('18:10');
     app.services.plans.startRun(plan);
     app.services.plans.endRun();
     expect(app.listEventKinds()).toEqual(['flip', 'start_plan']);
@@ -101,7 +99,7 @@ describe('a 40-minute plan for 19:00', () => {
   it('is silent at a launch after the eat-at time', async () => {
     app.alarmSystem.permissions.allowsNotifications = false;
     await app.terminateProcess();
-    await app.advanceTo('19:00');
+    await app.advanceClockTo('19:00');
     await app.launchProcess();
     expect(app.listEventKinds()).toEqual([]);
     expect(app.audio.playAlarmSound).not.toHaveBeenCalled();
@@ -124,9 +122,9 @@ it.each([
   expect(app.listAlarmTimes(/Start/)).toEqual([`${expected} Start cooking`]);
 });
 
-it('puts a due "Light the grill" before the countdown of a run that was started early', async () => {
+it('sorts a due "Light the grill" before the countdown of a run that was started early', async () => {
   app = await launchPlanApp();
   await app.runPlan(['sausages'], { mode: 'together', eatAt: '19:00' });
-  await app.advanceTo('18:25');
+  await app.advanceClockTo('18:25');
   expect(app.listEventKinds()).toEqual(['light_grill', 'put_on']);
 });

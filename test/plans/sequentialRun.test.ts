@@ -35,7 +35,7 @@ describe('starting', () => {
 
   it('is allowed after the eat-at time', async () => {
     const plan = await app.savePlan(STEPS, { eatAt: '17:05' });
-    await app.advanceTo('17:10');
+    await app.advanceClockTo('17:10');
     expect(app.services.plans.startRun(plan)).toBe(true);
   });
 
@@ -65,10 +65,15 @@ describe('starting', () => {
     expect(app.listGrillFoods()).toEqual(['elk']);
   });
 
-  it('replaces another run and leaves its food cooking', async () => {
+  it('replaces another run', async () => {
     await app.runPlan(STEPS);
     const secondPlan = await app.runPlan(['shrimp']);
     expect(app.getRun().planId).toBe(secondPlan.id);
+  });
+
+  it('keeps the items of a replaced run', async () => {
+    await app.runPlan(STEPS);
+    await app.runPlan(['shrimp']);
     expect(app.listGrillFoods()).toEqual(['steak', 'shrimp']);
   });
 });
@@ -79,7 +84,7 @@ describe('advancing', () => {
     plan = await app.runPlan(STEPS);
   });
 
-  it('never starts the next step by itself', async () => {
+  it('never starts the next step automatically', async () => {
     await app.advanceSeconds(3600);
     expect(app.listGrillFoods()).toEqual(['steak']);
   });
@@ -107,7 +112,7 @@ describe('advancing', () => {
 
   it('closes a finished run an hour after the last rest', async () => {
     STEPS.forEach(takeOffFirstItem);
-    await app.advanceTo('18:05');
+    await app.advanceClockTo('18:05');
     expect(app.services.plans.hasRun.get()).toBe(false);
   });
 
@@ -127,6 +132,13 @@ describe('advancing', () => {
     await app.savePlan(['burger', 'shrimp'], { id: plan.id });
     takeOffFirstItem();
     expect(app.listGrillFoods()).toEqual(['salmon']);
+  });
+
+  it('restores the run with a full grate after the process is terminated', async () => {
+    for (const foodId of TWELVE_FOOD_IDS.slice(1)) await app.startFood(foodId);
+    const expectedRun = app.getRun();
+    await app.restartProcess();
+    expect([app.getRun(), app.listGrillFoods()]).toEqual([expectedRun, TWELVE_FOOD_IDS]);
   });
 
   it('continues after a restart', async () => {
@@ -165,14 +177,19 @@ describe('advancing', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
-  it.each(['endRun', 'deletePlan', 'deleteAllPlans'])(
-    'abandons the run and keeps the timer on %s',
-    (methodName) => {
+  describe.each(['endRun', 'deletePlan', 'deleteAllPlans'])('%s', (methodName) => {
+    beforeEach(() => {
       app.services.plans[methodName](plan.id);
+    });
+
+    it('abandons the run', () => {
       expect(app.getRun()).toBeNull();
+    });
+
+    it('keeps the timer running', () => {
       expect(app.getFirstItem().state).toBe('cooking');
-    },
-  );
+    });
+  });
 
   it('keeps the run when deleting all plans fails', () => {
     app.database.faults.shouldFailWrites = true;
@@ -196,10 +213,9 @@ it('continues a run whose pack is revoked', async () => {
 });
 
 it('gives a step the time adjustment that its cook time was computed with', async () => {
-  app = await launchPlanApp();
   await app.runPlan(['steak', 'steak']);
-  const { catalog, grill } = app.services;
+  const { catalog } = app.services;
   catalog.timeAdjustments.setTimePercent(catalog.getFood('steak'), 110);
-  grill.items.takeOffItem(app.getFirstItem().id);
+  takeOffFirstItem();
   expect(app.getFirstItem()).toMatchObject({ sideTargetMs: 240_000, timePercent: 100 });
 });

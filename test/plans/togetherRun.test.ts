@@ -11,17 +11,11 @@ beforeEach(async () => {
 
 const listPutOnAlarms = () => app.listAlarmTimes(/^Put/);
 
-async function putOnAt(time) {
-  await app.advanceTo(time);
+async function putOnStepsAt(time) {
+  await app.advanceClockTo(time);
   const { eventQueue } = app.services;
   eventQueue.confirmEvents(eventQueue.get().filter(({ kind }) => kind === 'put_on'));
   await app.flushTasks();
-}
-
-async function shiftWallClock(deltaMs) {
-  await app.setAppState('background');
-  app.time.shiftWallClock(deltaMs);
-  await app.setAppState('active');
 }
 
 describe('with an eat-at time of 19:00', () => {
@@ -40,14 +34,14 @@ describe('with an eat-at time of 19:00', () => {
   });
 
   it('cancels "Light the grill" when the first step goes on', async () => {
-    await putOnAt('18:00');
+    await putOnStepsAt('18:00');
     expect(app.listAlarmTimes(/Light/)).toEqual([]);
   });
 
   it('presents each alarm in the background', async () => {
-    await app.advanceTo('18:30');
+    await app.advanceClockTo('18:30');
     await app.setAppState('background');
-    await app.advanceTo('18:56');
+    await app.advanceClockTo('18:56');
     expect(app.listPresentedAlarms()).toEqual([
       ['Put Sausages on', 6000],
       ['Put Steak on', 6420],
@@ -56,20 +50,20 @@ describe('with an eat-at time of 19:00', () => {
   });
 
   it('starts a step only when it is confirmed', async () => {
-    await app.advanceTo('18:41');
+    await app.advanceClockTo('18:41');
     expect(app.listGrillFoods()).toEqual([]);
     await app.confirmNextEvent();
     expect(app.listGrillFoods()).toEqual(['sausages']);
   });
 
   it('postpones the pending steps and dinner when a step goes on late', async () => {
-    await putOnAt('18:43');
+    await putOnStepsAt('18:43');
     expect(listPutOnAlarms()).toEqual(['18:50 Put Steak on', '18:58 Put Shrimp on']);
     expect(app.getDinnerTime()).toBe('19:03');
   });
 
   it('postpones the pending steps and dinner when a step is extended', async () => {
-    await putOnAt('18:40');
+    await putOnStepsAt('18:40');
     app.services.grill.items.extendItem(app.getFirstItem().id);
     await app.flushTasks();
     expect(listPutOnAlarms()).toEqual(['18:48 Put Steak on', '18:56 Put Shrimp on']);
@@ -77,31 +71,31 @@ describe('with an eat-at time of 19:00', () => {
   });
 
   it('advances the pending steps when the first step goes on early', async () => {
-    await putOnAt('18:30');
+    await putOnStepsAt('18:30');
     expect(listPutOnAlarms()).toEqual(['18:37 Put Steak on', '18:45 Put Shrimp on']);
   });
 
   it('offers only the first of several overdue steps', async () => {
-    await app.advanceTo('18:50');
+    await app.advanceClockTo('18:50');
     expect(app.services.eventQueue.get()).toMatchObject([
       { kind: 'put_on', subject: 'Sausages', isDue: true },
     ]);
   });
 
   it('projects dinner from the current time while a step is overdue', async () => {
-    await app.advanceTo('18:45');
+    await app.advanceClockTo('18:45');
     expect(app.getDinnerTime()).toBe('19:05');
   });
 
   it('does not ring a silenced alarm again after a restart', async () => {
-    await app.advanceTo('18:40:30');
+    await app.advanceClockTo('18:40:30');
     app.services.alarms.silenceAlarms();
     await app.restartProcess();
     expect(app.services.alarms.ringingAlarms.get()).toEqual([]);
   });
 
   it('keeps a step pending when the grill is full', async () => {
-    await app.advanceTo('18:40');
+    await app.advanceClockTo('18:40');
     for (const foodId of TWELVE_FOOD_IDS) await app.startFood(foodId);
     await app.confirmNextEvent();
     expect(app.getToast().message).toBe('Grill is full');
@@ -109,13 +103,13 @@ describe('with an eat-at time of 19:00', () => {
   });
 
   it('follows a change of the wall clock before the first step', async () => {
-    await shiftWallClock(HOUR_MS);
+    await app.shiftWallClockInBackground(HOUR_MS);
     expect(listPutOnAlarms()[0]).toBe('18:40 Put Sausages on');
   });
 
   it('keeps the intervals between steps when the wall clock changes while cooking', async () => {
-    await putOnAt('18:40');
-    await shiftWallClock(-HOUR_MS);
+    await putOnStepsAt('18:40');
+    await app.shiftWallClockInBackground(-HOUR_MS);
     expect(listPutOnAlarms()).toEqual(['17:47 Put Steak on', '17:55 Put Shrimp on']);
   });
 });

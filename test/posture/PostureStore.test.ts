@@ -14,7 +14,7 @@ async function recordPostures([initialAngle, ...angles], intervalMs) {
   return postures;
 }
 
-test('the first reading applies at once', async () => {
+test('the first reading applies without debouncing', async () => {
   const app = await launchFoldableApp(buildFoldReading(90));
   expect(app.services.posture.get()).toEqual({ posture: 'l_shape', hingeBounds: HINGE_BOUNDS });
 });
@@ -48,7 +48,7 @@ test.each([
   expect(await recordPostures(angles, intervalMs)).toEqual(['flat']);
 });
 
-test('new hinge bounds apply at once', async () => {
+test('new hinge bounds apply without debouncing', async () => {
   const app = await launchFoldableApp(buildFoldReading(90));
   const bounds = { ...HINGE_BOUNDS, y: 300, height: 40 };
   await app.holdReading(buildFoldReading(90, { bounds }), 0);

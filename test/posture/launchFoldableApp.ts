@@ -15,7 +15,7 @@ export async function launchFoldableApp(initialReading = FLAT_READING) {
     /** Emits `reading`, then advances the clock by `durationMs`. */
     async holdReading(reading, durationMs = 1000) {
       emitReading(reading);
-      await app.time.advanceMs(durationMs);
+      await app.manualClock.advanceMs(durationMs);
     },
   });
 }

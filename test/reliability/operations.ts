@@ -2,36 +2,36 @@ import fc from 'fast-check';
 import { HOUR_MS } from '../../src/core/duration';
 import { TWELVE_FOOD_IDS } from '../support/foodIds';
 
-const pickFrom = (values, choice) => values[choice % values.length];
+const selectElement = (values, operand) => values[operand % values.length];
 
 function buildItemOperation(methodName) {
-  return ({ services }, choice) => {
-    const item = pickFrom(services.grill.items.get(), choice);
-    if (item) services.grill.items[methodName](item.id, choice % 12);
+  return ({ services }, operand) => {
+    const item = selectElement(services.grill.items.get(), operand);
+    if (item) services.grill.items[methodName](item.id, operand % 12);
   };
 }
 
-function respondToNotification({ alarmSystem }, choice) {
-  const notification = pickFrom(alarmSystem.delivered.get(), choice);
+function respondToNotification({ alarmSystem }, operand) {
+  const notification = selectElement(alarmSystem.delivered.get(), operand);
   if (!notification) return;
   const actionTypes = alarmSystem.findTemplate(notification)?.actions.map(({ type }) => type) ?? [];
-  alarmSystem.selectAction(notification, pickFrom([...actionTypes, 'silence'], choice));
+  alarmSystem.selectAction(notification, selectElement([...actionTypes, 'silence'], operand));
 }
 
 /** Failed writes are retried on entering the background, which precedes a termination. */
-export async function closeApp(app) {
+export async function terminateApp(app) {
   app.database.faults.shouldFailWrites = false;
   await app.setAppState('background');
   await app.terminateProcess();
 }
 
-/** Each operation takes the app and an arbitrary integer. Time moves in whole seconds. */
+/** Each operation takes `app` and a random integer `operand`. Time advances in whole seconds. */
 export const OPERATIONS = {
-  addFoods(app, choice) {
-    for (let index = 0; index <= choice % 5; index++) {
+  addFoods(app, operand) {
+    for (let index = 0; index <= operand % 5; index++) {
       app.services.grill.addFood(
-        app.buildSelection(pickFrom(TWELVE_FOOD_IDS, choice + index)),
-        choice % 7 > 0,
+        app.buildSelection(selectElement(TWELVE_FOOD_IDS, operand + index)),
+        operand % 7 > 0,
       );
     }
   },
@@ -46,43 +46,40 @@ export const OPERATIONS = {
   confirmNextEvent: (app) => app.confirmNextEvent(),
   pressToastAction: (app) => app.getToast()?.action?.onPress(),
   silenceAlarms: (app) => app.services.alarms.silenceAlarms(),
-  advanceTime: (app, choice) => app.advanceSeconds(choice % 300),
-  async shiftWallClock(app, choice) {
-    await app.setAppState('background');
-    app.time.shiftWallClock(pickFrom([HOUR_MS, -HOUR_MS], choice));
-    await app.setAppState('active');
-  },
+  advanceTime: (app, operand) => app.advanceSeconds(operand % 300),
+  shiftWallClock: (app, operand) =>
+    app.shiftWallClockInBackground(selectElement([HOUR_MS, -HOUR_MS], operand)),
   toggleWriteFailure({ database: { faults } }) {
     faults.shouldFailWrites = !faults.shouldFailWrites;
   },
 
-  savePlan(app, choice) {
-    const steps = [0, 1, 2].map((offset) => pickFrom(TWELVE_FOOD_IDS, choice + offset));
-    const plan = app.buildPlan(steps, { mode: pickFrom(['sequential', 'together'], choice) });
+  savePlan(app, operand) {
+    const steps = [0, 1, 2].map((offset) => selectElement(TWELVE_FOOD_IDS, operand + offset));
+    const plan = app.buildPlan(steps, { mode: selectElement(['sequential', 'together'], operand) });
     if (app.services.plans.editor.savePlan(plan).type === 'saved') app.expectedPlans.push(plan);
   },
-  deletePlan(app, choice) {
-    const plan = pickFrom(app.expectedPlans, choice);
+  deletePlan(app, operand) {
+    const plan = selectElement(app.expectedPlans, operand);
     if (plan) app.services.plans.deletePlan(plan.id);
     if (!app.database.faults.shouldFailWrites)
       app.expectedPlans = app.expectedPlans.filter((other) => other !== plan);
   },
-  runPlan(app, choice) {
-    const plan = pickFrom(app.expectedPlans, choice);
+  runPlan(app, operand) {
+    const plan = selectElement(app.expectedPlans, operand);
     if (plan) app.services.plans.startRun(plan);
   },
 
-  async lockPhone(app, choice) {
+  async suspendAndResumeApp(app, operand) {
     await app.setAppState('background');
-    await app.advanceSeconds(choice % 400);
-    respondToNotification(app, choice);
+    await app.advanceSeconds(operand % 400);
+    respondToNotification(app, operand);
     await app.setAppState('active');
   },
-  async restartApp(app, choice) {
-    await closeApp(app);
-    if (choice % 3 === 0) app.time.rebootDevice();
-    await app.advanceSeconds(choice % 400);
-    respondToNotification(app, choice);
+  async restartApp(app, operand) {
+    await terminateApp(app);
+    if (operand % 3 === 0) app.manualClock.rebootDevice();
+    await app.advanceSeconds(operand % 400);
+    respondToNotification(app, operand);
     await app.launchProcess();
   },
 };

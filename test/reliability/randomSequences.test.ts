@@ -2,15 +2,15 @@ import fc from 'fast-check';
 import { advanceItem, applyItemEvent } from '../../src/grill/timer/itemMachine';
 import { getNextDeadline, isRunning } from '../../src/grill/timer/ItemTimer';
 import { launchPlanApp } from '../plans/planFixtures';
-import { closeApp, OPERATIONS, operationSequences } from './operations';
+import { terminateApp, OPERATIONS, operationSequences } from './operations';
 
 /** Runs seeded operation sequences, and calls `checkInvariant` after every operation. */
 function assertInvariant(os, checkInvariant) {
   const property = fc.asyncProperty(operationSequences, async (sequence) => {
     const app = Object.assign(await launchPlanApp({ os }), { expectedPlans: [] });
-    for (const [operationName, choice] of sequence) {
+    for (const [operationName, operand] of sequence) {
       const previousItems = app.services.grill.items.get();
-      await OPERATIONS[operationName](app, choice);
+      await OPERATIONS[operationName](app, operand);
       await app.flushTasks();
       await checkInvariant(app, { operationName, previousItems });
     }
@@ -18,7 +18,7 @@ function assertInvariant(os, checkInvariant) {
   return fc.assert(property, { seed: 2027, numRuns: 12, endOnFailure: true });
 }
 
-/** Plays an item forward through the machine with punctual flips, and returns its deadlines. */
+/** Advances `item` through the machine, flipping at each flip deadline. Returns its deadlines. */
 function simulateDeadlines(item) {
   const deadlinesMs = [];
   let timer = { ...item, state: 'cooking' };
@@ -52,15 +52,15 @@ function listExpectedAlarms({ services: { grill, core } }) {
 function listPlatformAlarms(app) {
   const { groups, clockAnchor } = app.alarmSystem.getSchedule();
   const formatKey = (groupId, wallMs) => `${groupId} ${Math.ceil(wallMs / 1000)}`;
-  const firstKeys = groups.flatMap(({ id, alarms }) =>
+  const firstAlarms = groups.flatMap(({ id, alarms }) =>
     alarms.map(({ fireAtMs }) => [id, fireAtMs - clockAnchor.timerMs + clockAnchor.wallMs]),
   );
   const repeatKeys = new Set(
-    firstKeys.flatMap(([id, wallMs]) =>
+    firstAlarms.flatMap(([id, wallMs]) =>
       [20, 40, 60, 80, 100].map((seconds) => formatKey(id, wallMs + seconds * 1000)),
     ),
   );
-  for (const [id, wallMs] of firstKeys) repeatKeys.delete(formatKey(id, wallMs));
+  for (const [id, wallMs] of firstAlarms) repeatKeys.delete(formatKey(id, wallMs));
   return app.alarmSystem.pending
     .get()
     .filter(({ groupId }) => groupId !== app.getRun()?.id)
@@ -120,13 +120,13 @@ describe('after any user action, restart, clock change or failed write', () => {
 
   it('a restart restores the same state', () =>
     assertInvariant('android', async (app) => {
-      const readState = ({ grill } = app.services) => [
-        grill.items.get(),
-        grill.restingItems.get(),
+      const readState = () => [
+        app.services.grill.items.get(),
+        app.services.grill.restingItems.get(),
         app.getRun(),
       ];
       const expectedState = readState();
-      await closeApp(app);
+      await terminateApp(app);
       await app.launchProcess();
       expect(readState()).toEqual(expectedState);
     }));

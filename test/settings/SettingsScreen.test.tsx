@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/renderScreen';
 import { launchTestApp } from '../support/TestApp';
 
@@ -6,18 +7,13 @@ async function openSettings(options = {}) {
   const app = await launchTestApp(options);
   renderScreen(app, 'settings');
 
-  async function tapControl(role, name) {
-    fireEvent.press(screen.getByRole(role, { name }));
-    await act(app.flushTasks);
-  }
-
-  async function readAfterRestart(settingName) {
+  async function readSettingAfterRestart(settingName) {
     screen.unmount();
     await app.restartProcess();
     return app.services.settings[settingName].get();
   }
 
-  return { app, tapControl, readAfterRestart };
+  return { app, readSettingAfterRestart };
 }
 
 function fireSliderEvent(eventName, percent) {
@@ -34,11 +30,11 @@ describe('SettingsScreen', () => {
     ['switch', /^Spoken alerts/, 'shouldSpeakAlerts', true],
     ['switch', /^Ring in silent mode/, 'shouldRingInSilentMode', true],
   ])('persists the %s %s', async (role, name, settingName, expectedValue) => {
-    const { tapControl, readAfterRestart } = await openSettings({ os: 'ios' });
+    const { app, readSettingAfterRestart } = await openSettings({ os: 'ios' });
 
-    await tapControl(role, name);
+    await pressControl(app, role, name);
 
-    expect(await readAfterRestart(settingName)).toBe(expectedValue);
+    expect(await readSettingAfterRestart(settingName)).toBe(expectedValue);
   });
 
   it('omits "Ring in silent mode" where there is no access to request', async () => {
@@ -48,28 +44,28 @@ describe('SettingsScreen', () => {
   });
 
   it('shows the preheat time of the selected grill type', async () => {
-    const { tapControl } = await openSettings();
+    const { app } = await openSettings();
 
-    await tapControl('radio', 'Charcoal');
+    await pressControl(app, 'radio', 'Charcoal');
 
     expect(screen.getByText('30 min preheat')).toBeOnTheScreen();
   });
 
-  it('stops the ambient sound at once', async () => {
-    const { app, tapControl } = await openSettings();
+  it('stops the ambient sound immediately', async () => {
+    const { app } = await openSettings();
     await act(() => app.startFood('steak'));
     app.audio.stopAmbientSound.mockClear();
 
-    await tapControl('switch', 'Ambient sound');
+    await pressControl(app, 'switch', 'Ambient sound');
 
     expect(app.audio.stopAmbientSound).toHaveBeenCalled();
   });
 
-  it('releases the wake lock at once', async () => {
-    const { app, tapControl } = await openSettings();
+  it('releases the wake lock immediately', async () => {
+    const { app } = await openSettings();
     await act(() => app.startFood('steak'));
 
-    await tapControl('switch', 'Keep screen awake');
+    await pressControl(app, 'switch', 'Keep screen awake');
 
     expect(app.device.setKeepAwake.mock.calls).toEqual([[true], [false]]);
   });
@@ -87,38 +83,46 @@ describe('SettingsScreen', () => {
 });
 
 describe('the alarm volume', () => {
-  it('is shown but not stored during a slide', async () => {
-    const { readAfterRestart } = await openSettings();
+  it('is shown during a slide', async () => {
+    await openSettings();
 
     fireSliderEvent('slidingStart', 100);
     fireSliderEvent('valueChange', 40);
 
     expect(screen.getByText('40%')).toBeOnTheScreen();
-    expect(await readAfterRestart('alarmVolume')).toBe(1);
+  });
+
+  it('is not stored during a slide', async () => {
+    const { readSettingAfterRestart } = await openSettings();
+
+    fireSliderEvent('slidingStart', 100);
+    fireSliderEvent('valueChange', 40);
+
+    expect(await readSettingAfterRestart('alarmVolume')).toBe(1);
   });
 
   it('is stored when the slide ends', async () => {
-    const { readAfterRestart } = await openSettings();
+    const { readSettingAfterRestart } = await openSettings();
 
     fireSliderEvent('slidingStart', 100);
     fireSliderEvent('slidingComplete', 40);
 
-    expect(await readAfterRestart('alarmVolume')).toBe(0.4);
+    expect(await readSettingAfterRestart('alarmVolume')).toBe(0.4);
   });
 
   it('is stored when a screen reader changes it without a slide', async () => {
-    const { readAfterRestart } = await openSettings();
+    const { readSettingAfterRestart } = await openSettings();
 
     fireSliderEvent('valueChange', 95);
 
-    expect(await readAfterRestart('alarmVolume')).toBe(0.95);
+    expect(await readSettingAfterRestart('alarmVolume')).toBe(0.95);
   });
 
   it('gives an audible test sound at its minimum', async () => {
-    const { app, tapControl } = await openSettings();
+    const { app } = await openSettings();
     fireSliderEvent('slidingComplete', 0);
 
-    await tapControl('button', 'Test alarm sound');
+    await pressControl(app, 'button', 'Test alarm sound');
 
     expect(app.audio.playAlarmSound.mock.calls).toEqual([['alarm_flip', 0.25]]);
   });

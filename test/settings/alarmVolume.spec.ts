@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/PreviewPage';
 
-test('the alarm volume survives a restart', async ({ app }) => {
+test('the alarm volume persists across a restart', async ({ app }) => {
   await app.openApp();
   await app.selectTab('Settings');
   await app.screen.getByRole('slider', { name: 'Alarm volume' }).click();

@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { launchPlanApp } from '../plans/planFixtures';
+import { pressButton } from '../support/pressControl';
 import { renderScreen } from '../support/renderScreen';
 
 let app;
 
-async function tapButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(app.flushTasks);
-}
-
 async function openConfirmation() {
   renderScreen(app, 'settings');
-  await tapButton(/^Delete all plans/);
+  await pressButton(app, /^Delete all plans/);
 }
 
 beforeEach(async () => {
@@ -30,7 +26,7 @@ describe('Delete all plans', () => {
     await app.savePlan(['corn']);
     await openConfirmation();
 
-    await tapButton('Delete all');
+    await pressButton(app, 'Delete all');
 
     expect(app.listPlans()).toEqual([]);
     expect(screen.getByText('All plans deleted')).toBeOnTheScreen();
@@ -40,7 +36,7 @@ describe('Delete all plans', () => {
     await app.savePlan(['steak']);
     await openConfirmation();
 
-    await tapButton('Cancel');
+    await pressButton(app, 'Cancel');
 
     expect(app.listPlans()).toHaveLength(1);
   });
@@ -58,7 +54,7 @@ describe('Delete all plans', () => {
     await openConfirmation();
     app.database.faults.shouldFailWrites = true;
 
-    await tapButton('Delete all');
+    await pressButton(app, 'Delete all');
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   });

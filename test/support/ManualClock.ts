@@ -3,7 +3,7 @@ function flushPromises() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-/** A device whose time moves only when a test moves it. Each process has its own timeouts. */
+/** A device clock that advances only through `advanceMs`. Each process has its own timeouts. */
 export function createManualClock(initialWallMs: number) {
   let elapsedMs = 0;
   let wallOffsetMs = initialWallMs;
@@ -21,24 +21,26 @@ export function createManualClock(initialWallMs: number) {
       scheduleTimeout(callback, delayMs) {
         const timeout = { owner: processClock, callback, dueMs: elapsedMs + delayMs };
         timeouts.push(timeout);
-        return () => void (timeouts = timeouts.filter((other) => other !== timeout));
+        return () => {
+          timeouts = timeouts.filter((other) => other !== timeout);
+        };
       },
     };
     return processClock;
   }
 
-  /** Runs the timeouts of the processes that are not suspended, each at its own time. */
+  /** Runs the timeouts of the processes that are not suspended, each at its `dueMs`. */
   async function advanceMs(durationMs: number) {
     const endMs = elapsedMs + durationMs;
     for (;;) {
       await flushPromises();
-      const [next] = timeouts
+      const [nextTimeout] = timeouts
         .filter(({ owner, dueMs }) => !owner.isSuspended && dueMs <= endMs)
         .sort((a, b) => a.dueMs - b.dueMs);
-      if (!next) break;
-      timeouts = timeouts.filter((timeout) => timeout !== next);
-      elapsedMs = Math.max(elapsedMs, next.dueMs);
-      next.callback();
+      if (!nextTimeout) break;
+      timeouts = timeouts.filter((timeout) => timeout !== nextTimeout);
+      elapsedMs = Math.max(elapsedMs, nextTimeout.dueMs);
+      nextTimeout.callback();
     }
     elapsedMs = endMs;
   }
@@ -46,7 +48,9 @@ export function createManualClock(initialWallMs: number) {
   return {
     createProcessClock,
     advanceMs,
-    shiftWallClock: (deltaMs: number) => void (wallOffsetMs += deltaMs),
+    shiftWallClock(deltaMs: number) {
+      wallOffsetMs += deltaMs;
+    },
     rebootDevice() {
       bootedAtMs = elapsedMs;
       bootCount += 1;

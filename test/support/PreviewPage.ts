@@ -3,7 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 /** Longer than the interval in which a second tap counts as a double tap. */
 const REACTION_SECONDS = 0.5;
 
-/** Drives the preview as a user would. The app's clock stands still between calls of `skipSeconds`. */
+/** Drives the preview as a user would. The app's clock advances only through `skipSeconds`. */
 function createPreviewPage(page: Page) {
   const screen = page.locator('.screen[data-focused="true"]');
   const getButton = (name: string | RegExp) => screen.getByRole('button', { name, exact: true });
@@ -42,7 +42,7 @@ function createPreviewPage(page: Page) {
     selectFood,
     fillField,
 
-    /** Opens the only item's sheet while a call that its rendering needs throws. */
+    /** Opens the only item's sheet while `catalog.getName` throws. */
     async causeRenderingError() {
       await page.evaluate(() => {
         const { catalog } = preview.services;
@@ -68,7 +68,7 @@ function createPreviewPage(page: Page) {
       await getButton(buttonName).click();
     },
 
-    /** Starts foods through the service, for tests that are about something else. */
+    /** Starts foods through the grill service, bypassing the picker. */
     async startFoods(foodIds: string[], options = {}) {
       await page.evaluate(
         ([ids, overrides]) => {

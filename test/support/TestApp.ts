@@ -42,10 +42,10 @@ export async function launchTestApp({
   platform = {},
 } = {}) {
   const initialWallMs = new Date(now).getTime();
-  const time = createManualClock(initialWallMs);
+  const manualClock = createManualClock(initialWallMs);
   const alarmSystem = createFakeAlarmSystem({
     os,
-    clock: time.createProcessClock(),
+    clock: manualClock.createProcessClock(),
     isAppInForeground: () => !app.clock.isSuspended && app.appState.get() !== 'background',
   });
   const describeNotification = ({ title, fireAtWallMs }) => [
@@ -54,7 +54,7 @@ export async function launchTestApp({
   ];
 
   const app = {
-    time,
+    manualClock,
     alarmSystem,
     database: await createTestDatabase(),
     audio: createAudioMock(),
@@ -66,13 +66,13 @@ export async function launchTestApp({
     appState: null,
     services: null as ReturnType<typeof createServices>,
 
-    advanceSeconds: (seconds) => time.advanceMs(seconds * 1000),
+    advanceSeconds: (seconds) => manualClock.advanceMs(seconds * 1000),
     /** Lets pending promises and due timeouts run. */
-    flushTasks: () => time.advanceMs(0),
+    flushTasks: () => manualClock.advanceMs(0),
 
     /** Returns the platform of a new process. */
     createPlatform() {
-      app.clock = time.createProcessClock();
+      app.clock = manualClock.createProcessClock();
       app.appState = createStore('active');
       return {
         clock: app.clock,
@@ -115,6 +115,20 @@ export async function launchTestApp({
       await app.flushTasks();
     },
 
+    /** Changes the wall clock as a user does, in the system settings. */
+    async shiftWallClockInBackground(deltaMs) {
+      await app.setAppState('background');
+      manualClock.shiftWallClock(deltaMs);
+      await app.setAppState('active');
+    },
+
+    /** Revokes the permission as a user does, in the system settings. */
+    async revokeNotificationPermission() {
+      await app.setAppState('background');
+      alarmSystem.permissions.allowsNotifications = false;
+      await app.setAppState('active');
+    },
+
     buildSelection: (foodId, options = {}) => ({
       ...getDefaultSelection(app.services.catalog.getFood(foodId)),
       ...options,
@@ -130,6 +144,7 @@ export async function launchTestApp({
     },
 
     getItem: (itemId) => app.services.grill.items.findItem(itemId),
+    getToast: () => app.services.core.toast.get(),
 
     /** `[title, seconds after now]` of each notification that the platform has yet to deliver. */
     listScheduledAlarms: () => alarmSystem.pending.get().map(describeNotification),

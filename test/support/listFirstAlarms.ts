@@ -1,9 +1,12 @@
-/** The scheduled alarms without the notifications that iOS adds to repeat them every 20 s. */
+const REPEAT_INTERVAL_SECONDS = 20;
+
+/** The scheduled alarms without the notifications that iOS adds to repeat them. */
 export function listFirstAlarms(app) {
-  return app
-    .listScheduledAlarms()
-    .filter(
-      ([title, seconds], _, all) =>
-        !all.some((other) => other[0] === title && other[1] === seconds - 20),
+  const alarms = app.listScheduledAlarms();
+  const isRepeat = ([title, seconds]) =>
+    alarms.some(
+      ([otherTitle, otherSeconds]) =>
+        otherTitle === title && otherSeconds === seconds - REPEAT_INTERVAL_SECONDS,
     );
+  return alarms.filter((alarm) => !isRepeat(alarm));
 }

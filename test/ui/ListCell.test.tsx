@@ -9,7 +9,7 @@ beforeEach(() => {
   sendLayoutEvent = screen.getByTestId('cell').props.onLayout;
 });
 
-it('gives a late layout event to the handler of the row that reuses the cell', () => {
+it('passes a late layout event to the handler of the row that reuses the cell', () => {
   const handleNewLayout = jest.fn();
   screen.rerender(<ListCell onLayout={handleNewLayout} />);
   sendLayoutEvent({});

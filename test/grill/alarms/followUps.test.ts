@@ -16,7 +16,7 @@ const contents = getAlarmContents(food, getDefaultSelection(food), 'C');
 const responses = fc.record({
   type: fc.constantFrom('flip', 'flip', 'extend'),
   ignoredAlarmCount: fc.constantFrom(0, 0, 0, 1, 2, 3),
-  /** When the user responds, as a share of the time until the next alarm. */
+  /** When the user responds, in thousandths of the time until the next alarm. */
   delayPermille: fc.integer({ min: 0, max: 999 }),
 });
 

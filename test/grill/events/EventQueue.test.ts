@@ -13,7 +13,7 @@ beforeEach(async () => {
 const getFirstBatch = () => getEventBatch(queue.get(), queue.get()[0]);
 const listFlipCounts = () => app.services.grill.items.get().map(({ flips }) => flips);
 
-it('puts a 2:00 side before a 6:00 side that started earlier', async () => {
+it('sorts a 2:00 side before a 6:00 side that started earlier', async () => {
   await app.startFood('ribeye', { thickness: 'thick', label: '6:00' });
   await app.startFood('ribeye', { thickness: 'thin', doneness: 'rare', label: '2:00' });
   expect(queue.get().map(({ subject }) => subject)).toEqual(['Ribeye · 2:00', 'Ribeye · 6:00']);
@@ -50,7 +50,7 @@ describe('two flips that are due together', () => {
 
   it('are undone together', () => {
     queue.confirmEvents(getFirstBatch());
-    app.services.core.toast.get().action.onPress();
+    app.getToast().action.onPress();
     expect(listFlipCounts()).toEqual([0, 0, 0]);
   });
 
@@ -62,7 +62,7 @@ describe('two flips that are due together', () => {
   });
 });
 
-it('counts the subjects that do not fit', async () => {
+it('counts the subjects that do not fit', () => {
   for (const foodId of TWELVE_FOOD_IDS)
     app.services.grill.addFood(app.buildSelection(foodId), false);
   expect(joinSubjects(getFirstBatch())).toBe('Steak, Burger, Chicken breast and 9 more');

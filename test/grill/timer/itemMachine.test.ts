@@ -150,12 +150,18 @@ describe('after any event sequence', () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('advances by a + b as it does by a and then b', () => {
-    const property = fc.property(histories, delays, delays, ({ timer, nowMs }, a, b) => {
-      expect(advanceItem(advanceItem(timer, nowMs + a), nowMs + a + b)).toEqual(
-        advanceItem(timer, nowMs + a + b),
-      );
-    });
+  it('reaches the same state in two advances as in one', () => {
+    const property = fc.property(
+      histories,
+      delays,
+      delays,
+      ({ timer, nowMs }, firstDelayMs, secondDelayMs) => {
+        const endMs = nowMs + firstDelayMs + secondDelayMs;
+        expect(advanceItem(advanceItem(timer, nowMs + firstDelayMs), endMs)).toEqual(
+          advanceItem(timer, endMs),
+        );
+      },
+    );
     fc.assert(property, PROPERTY_OPTIONS);
   });
 

@@ -55,7 +55,7 @@ export async function launchBillingApp(storeName, purchases = []) {
   const app = await launchTestApp();
 
   async function restartProcess() {
-    app.packStore = createNativePackStore(nativeModule, app.time.createProcessClock());
+    app.packStore = createNativePackStore(nativeModule, app.manualClock.createProcessClock());
     await app.restartProcess();
   }
 
@@ -77,7 +77,7 @@ export async function launchBillingApp(storeName, purchases = []) {
       await app.setAppState('active');
     },
     getStatus: () => app.services.packs.paidPacks.get().find(({ id }) => id === PACK_ID).status,
-    getMessage: () => app.services.core.toast.get()?.message ?? null,
+    getMessage: () => app.getToast()?.message ?? null,
   };
 }
 

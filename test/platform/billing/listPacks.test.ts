@@ -12,7 +12,7 @@ import {
 const FINISHED_PURCHASE = buildPurchase({ isFinished: true });
 
 describe.each(Object.entries(STORE_CODES))('listing packs on %s', (storeName, codes) => {
-  const launchAsOwner = () => launchBillingApp(storeName, [FINISHED_PURCHASE]);
+  const launchAppWithOwnedPack = () => launchBillingApp(storeName, [FINISHED_PURCHASE]);
 
   it('provides the localized price', async () => {
     const { app } = await launchBillingApp(storeName);
@@ -20,15 +20,20 @@ describe.each(Object.entries(STORE_CODES))('listing packs on %s', (storeName, co
     expect(app.services.packs.prices.get()[PACK_ID]).toBe('2,99 €');
   });
 
-  it('unlocks and finishes a purchase that completed while the app was closed', async () => {
-    const { nativeModule, getStatus } = await launchBillingApp(storeName, [buildPurchase()]);
+  it('unlocks a purchase that completed while the app was closed', async () => {
+    const { getStatus } = await launchBillingApp(storeName, [buildPurchase()]);
 
     expect(getStatus()).toBe('owned');
+  });
+
+  it('finishes a purchase that completed while the app was closed', async () => {
+    const { nativeModule } = await launchBillingApp(storeName, [buildPurchase()]);
+
     expect(nativeModule.finishPurchase).toHaveBeenCalledWith(PURCHASE_TOKEN);
   });
 
   it('does not finish a finished purchase', async () => {
-    const { nativeModule } = await launchAsOwner();
+    const { nativeModule } = await launchAppWithOwnedPack();
 
     expect(nativeModule.finishPurchase).not.toHaveBeenCalled();
   });
@@ -43,7 +48,7 @@ describe.each(Object.entries(STORE_CODES))('listing packs on %s', (storeName, co
     expect(nativeModule.finishPurchase).toHaveBeenCalledTimes(2);
   });
 
-  it('ignores a product that this version does not know', async () => {
+  it('ignores an unknown productId', async () => {
     const { app, nativeModule } = await launchBillingApp(storeName, [
       buildPurchase({ productId: 'pack_unknown' }),
     ]);
@@ -59,7 +64,7 @@ describe.each(Object.entries(STORE_CODES))('listing packs on %s', (storeName, co
   });
 
   it('locks a refunded pack after a successful response', async () => {
-    const { nativeModule, returnToForeground, getStatus } = await launchAsOwner();
+    const { nativeModule, returnToForeground, getStatus } = await launchAppWithOwnedPack();
     nativeModule.queryPurchases.mockResolvedValue(encodeResponse(codes.success));
 
     await returnToForeground();
@@ -68,7 +73,7 @@ describe.each(Object.entries(STORE_CODES))('listing packs on %s', (storeName, co
   });
 
   it('keeps the timer of a refunded food running', async () => {
-    const { app, nativeModule, restartProcess, getStatus } = await launchAsOwner();
+    const { app, nativeModule, restartProcess, getStatus } = await launchAppWithOwnedPack();
     const itemId = await app.startFood('t_bone', { doneness: 'medium' });
     nativeModule.queryPurchases.mockResolvedValue(encodeResponse(codes.success));
 
@@ -82,7 +87,8 @@ describe.each(Object.entries(STORE_CODES))('listing packs on %s', (storeName, co
   it.each(['queryProducts', 'queryPurchases'])(
     'keeps cached ownership without a message when %s is offline',
     async (methodName) => {
-      const { nativeModule, returnToForeground, getStatus, getMessage } = await launchAsOwner();
+      const { nativeModule, returnToForeground, getStatus, getMessage } =
+        await launchAppWithOwnedPack();
       nativeModule.queryPurchases.mockResolvedValue(encodeResponse(codes.success));
       nativeModule[methodName].mockResolvedValue(encodeResponse(codes.offline));
 
@@ -94,7 +100,7 @@ describe.each(Object.entries(STORE_CODES))('listing packs on %s', (storeName, co
   );
 
   it('does not delay the launch', async () => {
-    const { app, nativeModule, restartProcess, getStatus } = await launchAsOwner();
+    const { app, nativeModule, restartProcess, getStatus } = await launchAppWithOwnedPack();
     deferNextResponse(nativeModule.queryPurchases);
 
     await restartProcess();
@@ -104,7 +110,7 @@ describe.each(Object.entries(STORE_CODES))('listing packs on %s', (storeName, co
   });
 
   it('keeps cached ownership after a timeout', async () => {
-    const { app, nativeModule, returnToForeground, getStatus } = await launchAsOwner();
+    const { app, nativeModule, returnToForeground, getStatus } = await launchAppWithOwnedPack();
     deferNextResponse(nativeModule.queryPurchases);
 
     await returnToForeground();

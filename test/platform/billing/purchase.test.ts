@@ -141,13 +141,20 @@ describe.each([
     expect(nativeModule.finishPurchase).not.toHaveBeenCalled();
   });
 
-  it('is unlocked and finished through onChange', async () => {
+  it('is unlocked by a purchase update', async () => {
     const { nativeModule, getStatus, getMessage } = await startPendingPurchase();
 
     nativeModule.emitPurchase(buildPurchase());
 
     expect(getStatus()).toBe('owned');
     expect(getMessage()).toBe('Butcher’s pack unlocked');
+  });
+
+  it('is finished after a purchase update', async () => {
+    const { nativeModule } = await startPendingPurchase();
+
+    nativeModule.emitPurchase(buildPurchase());
+
     expect(nativeModule.finishPurchase).toHaveBeenCalledWith(PURCHASE_TOKEN);
   });
 });
@@ -169,7 +176,7 @@ describe('the response code of purchaseProduct', () => {
     expect(getStatus()).toBe(expectedStatus);
   });
 
-  it('storekit:pending outlasts a listing, which omits pending purchases', async () => {
+  it('storekit:pending persists after a listing, which omits pending purchases', async () => {
     const { nativeModule, tapBuy, returnToForeground, getStatus } =
       await launchBillingApp('storekit');
     nativeModule.purchaseProduct.mockResolvedValue(encodeResponse('storekit:pending'));

@@ -9,13 +9,20 @@ import {
 } from './BillingTestApp';
 
 describe.each(Object.entries(STORE_CODES))('restoring on %s', (storeName, codes) => {
-  it('synchronizes with the store and unlocks the purchases', async () => {
+  it('synchronizes with the store', async () => {
+    const { nativeModule, tapRestore } = await launchBillingApp(storeName);
+
+    await tapRestore();
+
+    expect(nativeModule.queryPurchases).toHaveBeenLastCalledWith(true);
+  });
+
+  it('unlocks the purchases', async () => {
     const { nativeModule, tapRestore, getStatus, getMessage } = await launchBillingApp(storeName);
     nativeModule.queryPurchases.mockResolvedValue(encodeResponse(codes.success, [buildPurchase()]));
 
     await tapRestore();
 
-    expect(nativeModule.queryPurchases).toHaveBeenLastCalledWith(true);
     expect(getStatus()).toBe('owned');
     expect(getMessage()).toBe('1 pack restored');
   });

@@ -12,7 +12,7 @@ beforeEach(async () => {
   await act(app.flushTasks);
 });
 
-async function pressButton(name) {
+async function pressButtonAndAdvanceClock(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
   await act(() => app.advanceSeconds(1));
 }
@@ -22,21 +22,21 @@ it('boots to Home', async () => {
 });
 
 it('shares the services between a modal and Home', async () => {
-  await pressButton('Add food');
-  await pressButton('Recent: Steak');
-  await pressButton('Place and start');
+  await pressButtonAndAdvanceClock('Add food');
+  await pressButtonAndAdvanceClock('Recent: Steak');
+  await pressButtonAndAdvanceClock('Place and start');
   expect(screen.getByText('Flip Steak')).toBeOnTheScreen();
 });
 
 it('dismisses a modal', async () => {
-  await pressButton('Add food');
-  await pressButton('Close');
+  await pressButtonAndAdvanceClock('Add food');
+  await pressButtonAndAdvanceClock('Close');
   expect(screen.queryByLabelText('Search foods')).toBeNull();
 });
 
 it('ticks on Home again after a modal closes', async () => {
-  await pressButton('Start Steak');
-  await pressButton('Add food');
-  await pressButton('Close');
+  await pressButtonAndAdvanceClock('Start Steak');
+  await pressButtonAndAdvanceClock('Add food');
+  await pressButtonAndAdvanceClock('Close');
   expect(screen.getByText('3:57')).toBeOnTheScreen();
 });
