@@ -15,7 +15,7 @@ class BandPassFilter {
 
   BandPassFilter(float centerHz, float qualityFactor, float sampleRate) {
     constexpr float kWhiteNoiseVariance = 1.0f / 3.0f;
-    // tan() diverges at the Nyquist frequency, which is 4 kHz on a Bluetooth voice route.
+    // tan() diverges at the Nyquist frequency, which is 4 kHz at the minimum `sampleRate`.
     constexpr float kMaximumNormalizedFrequency = 0.4f;
 
     const float normalizedFrequency = std::min(centerHz / sampleRate, kMaximumNormalizedFrequency);

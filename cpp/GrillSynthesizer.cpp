@@ -7,7 +7,7 @@ namespace grilltimer {
 namespace {
 
 static_assert(std::atomic<float>::is_always_lock_free && std::atomic<bool>::is_always_lock_free,
-              "render() must not lock");
+              "renderSamples() must not lock");
 
 constexpr float kUpdateIntervalSeconds = 0.002f;
 constexpr float kIntensityRampSeconds = 1.0f;
@@ -59,7 +59,7 @@ void GrillSynthesizer::setIntensity(float intensity) {
 
 void GrillSynthesizer::triggerBurst() { isBurstPending_.store(true); }
 
-void GrillSynthesizer::render(float* output, int frameCount) {
+void GrillSynthesizer::renderSamples(float* output, int frameCount) {
   for (int frameIndex = 0; frameIndex < frameCount; ++frameIndex) {
     // Updates follow the frame counter, so the output does not depend on the buffer size.
     if (framesUntilUpdate_ == 0) {
@@ -89,18 +89,18 @@ void GrillSynthesizer::updateLayers() {
   const float fastFactor = fastSizzleModulator_.advanceValue(kUpdateIntervalSeconds, generator_);
 
   // The cube approximates an exponential decay but reaches exactly 0.
-  const float burst = burstEnvelope_ * burstEnvelope_ * burstEnvelope_;
+  const float burstLevel = burstEnvelope_ * burstEnvelope_ * burstEnvelope_;
   // With a linear rate, the grains of a single item would be heard as isolated clicks.
-  const float load = std::sqrt(intensity_);
+  const float foodLevel = std::sqrt(intensity_);
 
-  flameGain_ = (0.0045f + 0.008f * load + 0.06f * burst * burst) * flameFactor;
-  steamGain_ = (0.007f * load + 0.05f * burst) * slowFactor * std::sqrt(fastFactor);
-  sizzleGain_ = 0.3f + 0.7f * load + 0.8f * burst;
+  flameGain_ = (0.0045f + 0.008f * foodLevel + 0.06f * burstLevel * burstLevel) * flameFactor;
+  steamGain_ = (0.007f * foodLevel + 0.05f * burstLevel) * slowFactor * std::sqrt(fastFactor);
+  sizzleGain_ = 0.3f + 0.7f * foodLevel + 0.8f * burstLevel;
 
-  crackleEmitter_.setRate((7.0f + 4.0f * load + 25.0f * burst) * crackleFactor);
-  popEmitter_.setRate(0.5f + 1.0f * load + 5.0f * burst);
-  sizzleEmitter_.setRate((1000.0f * load + 1500.0f * burst) * slowFactor * fastFactor);
-  dripEmitter_.setRate(1.1f * load + 5.0f * burst);
+  crackleEmitter_.setRate((7.0f + 4.0f * foodLevel + 25.0f * burstLevel) * crackleFactor);
+  popEmitter_.setRate(0.5f + 1.0f * foodLevel + 5.0f * burstLevel);
+  sizzleEmitter_.setRate((1000.0f * foodLevel + 1500.0f * burstLevel) * slowFactor * fastFactor);
+  dripEmitter_.setRate(1.1f * foodLevel + 5.0f * burstLevel);
 }
 
 float GrillSynthesizer::renderSample() {

@@ -30,7 +30,7 @@ class GrillSynthesizer {
    * Writes `frameCount` mono samples in (-1, 1) to `output`. Call it from the audio thread only.
    * It neither allocates nor locks.
    */
-  void render(float* output, int frameCount);
+  void renderSamples(float* output, int frameCount);
 
  private:
   void updateEnvelopes();

@@ -18,7 +18,7 @@ constexpr uint32_t kSeed = 7;
 
 Signal renderSeconds(GrillSynthesizer& synthesizer, double seconds, int sampleRate = kSampleRate) {
   Signal signal(static_cast<size_t>(seconds * sampleRate));
-  synthesizer.render(signal.data(), static_cast<int>(signal.size()));
+  synthesizer.renderSamples(signal.data(), static_cast<int>(signal.size()));
   return signal;
 }
 
@@ -57,7 +57,7 @@ void testFullIntensityIsMoreImpulsiveThanGaussianNoise() {
   assert(computeKurtosis(renderAtIntensity(1, 10)) > 6);
 }
 
-void testNoTwoSecondsAreCorrelated() {
+void testOneSecondSegmentsAreUncorrelated() {
   GrillSynthesizer synthesizer(kSampleRate, kSeed);
   synthesizer.setIntensity(0.5f);
   std::vector<Signal> previousSignals;
@@ -81,7 +81,7 @@ void testOutputIsIndependentOfBufferSize() {
   GrillSynthesizer synthesizer(kSampleRate, kSeed);
   Signal signal(kSampleRate);
   for (float& sample : signal) {
-    synthesizer.render(&sample, 1);
+    synthesizer.renderSamples(&sample, 1);
   }
   assert(signal == renderSeconds(reference, 1));
 }
@@ -117,7 +117,7 @@ void testIntensityAboveOneIsClamped() {
   }
 }
 
-void testNegativeOrNanIntensityCountsAsZero() {
+void testNegativeOrNanIntensityIsClampedToZero() {
   for (const float intensity : {-1.0f, -INFINITY, NAN}) {
     assert(renderAtIntensity(intensity, 1) == renderAtIntensity(0, 1));
   }
@@ -141,8 +141,8 @@ void testInvalidSampleRateProducesBoundedOutput() {
 void testNonPositiveFrameCountWritesNothing() {
   GrillSynthesizer synthesizer(kSampleRate, kSeed);
   float sentinel = 2;
-  synthesizer.render(&sentinel, 0);
-  synthesizer.render(&sentinel, -1);
+  synthesizer.renderSamples(&sentinel, 0);
+  synthesizer.renderSamples(&sentinel, -1);
   assert(sentinel == 2);
 }
 
@@ -159,7 +159,7 @@ void testRenderDoesNotAllocate() {
   synthesizer.triggerBurst();
 
   const size_t initialCount = getAllocationCount();
-  synthesizer.render(signal.data(), 5 * kSampleRate);
+  synthesizer.renderSamples(signal.data(), 5 * kSampleRate);
   assert(getAllocationCount() == initialCount);
 }
 
@@ -188,14 +188,14 @@ int main() {
   RUN_TEST(testLevelRisesWithItemCount);
   RUN_TEST(testZeroIntensityIsQuietButNotSilent);
   RUN_TEST(testFullIntensityIsMoreImpulsiveThanGaussianNoise);
-  RUN_TEST(testNoTwoSecondsAreCorrelated);
+  RUN_TEST(testOneSecondSegmentsAreUncorrelated);
   RUN_TEST(testDifferentSeedsAreUncorrelated);
   RUN_TEST(testOutputIsIndependentOfBufferSize);
   RUN_TEST(testBurstRaisesLevel);
   RUN_TEST(testBurstDecaysWithinThreeSeconds);
   RUN_TEST(testIntensityChangeIsSmoothed);
   RUN_TEST(testIntensityAboveOneIsClamped);
-  RUN_TEST(testNegativeOrNanIntensityCountsAsZero);
+  RUN_TEST(testNegativeOrNanIntensityIsClampedToZero);
   RUN_TEST(testLevelIsSimilarAcrossSampleRates);
   RUN_TEST(testInvalidSampleRateProducesBoundedOutput);
   RUN_TEST(testNonPositiveFrameCountWritesNothing);

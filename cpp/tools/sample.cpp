@@ -19,7 +19,7 @@ int main() {
     if (itemCount > 0.0f) {
       synthesizer.triggerBurst();
     }
-    synthesizer.render(samples.data(), kSectionFrameCount);
+    synthesizer.renderSamples(samples.data(), kSectionFrameCount);
     if (std::fwrite(samples.data(), sizeof(float), samples.size(), stdout) != samples.size()) {
       std::perror("fwrite to stdout failed");
       return EXIT_FAILURE;
