@@ -2,25 +2,25 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 
-import { checkJniExports } from './android/checkJniExports';
-import { checkManifestComponents } from './android/checkManifestComponents';
-import { checkModuleSignatures } from './android/checkModuleSignatures';
-import { checkResources } from './android/checkResources';
-import { KOTLIN_TEST_DIRECTORY, runKotlinTests } from './android/runKotlinTests';
+import { findJniErrors } from './android/findJniErrors';
+import { findManifestErrors } from './android/findManifestErrors';
+import { findResourceErrors } from './android/findResourceErrors';
+import { findSignatureErrors } from './android/findSignatureErrors';
 import { readSourceFiles } from './android/readSourceFiles';
+import { KOTLIN_TEST_DIRECTORY, runKotlinTests } from './android/runKotlinTests';
 import { generateCodegen } from './generateCodegen';
 
 const appFiles = readSourceFiles('android/app/src/main');
-const problems = [
-  ...checkModuleSignatures(appFiles, readSourceFiles(generateCodegen('android'))),
-  ...checkManifestComponents(appFiles),
-  ...checkResources(appFiles),
-  ...checkJniExports(appFiles),
+const errors = [
+  ...findSignatureErrors(appFiles, readSourceFiles(generateCodegen('android'))),
+  ...findManifestErrors(appFiles),
+  ...findResourceErrors(appFiles),
+  ...findJniErrors(appFiles),
 ];
+assert(errors.length === 0, `Android checks failed:\n${errors.join('\n')}`);
 
 execFileSync('ktlint', ['android/app/src/**/*.kt', `${KOTLIN_TEST_DIRECTORY}/*.kt`], {
   stdio: 'inherit',
 });
 runKotlinTests(appFiles);
-assert(problems.length === 0, `The Android project is inconsistent:\n${problems.join('\n')}`);
 console.log('Android checks passed.');

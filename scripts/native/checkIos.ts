@@ -1,4 +1,5 @@
 // Checks the iOS project without Apple's SDK. Nothing here type-checks Swift or Objective-C++.
+import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -7,7 +8,7 @@ import { generateCodegen } from './generateCodegen';
 import { findProjectErrors } from './ios/findProjectErrors';
 import { findSelectorErrors } from './ios/findSelectorErrors';
 import { findSwiftSyntaxErrors } from './ios/findSwiftSyntaxErrors';
-import { listFiles } from './ios/listFiles';
+import { listFiles } from './listFiles';
 
 const specName = codegenConfig.name;
 const protocolPath = path.join(generateCodegen('ios'), specName, `${specName}.h`);
@@ -22,10 +23,5 @@ const errors = [
   }),
   ...findProjectErrors(),
 ];
-
-if (errors.length > 0) {
-  console.error(errors.join('\n'));
-  process.exitCode = 1;
-} else {
-  console.log(`iOS: ${swiftPaths.length} Swift files parse; selectors and project files match.`);
-}
+assert(errors.length === 0, `iOS checks failed:\n${errors.join('\n')}`);
+console.log(`iOS: ${swiftPaths.length} Swift files parse; selectors and project files match.`);

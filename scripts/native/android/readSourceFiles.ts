@@ -1,15 +1,16 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
+
+import { listFiles } from '../listFiles';
 
 export interface SourceFile {
   path: string;
   text: string;
 }
 
-/** Reads every file under `directory`. */
+/** Reads every file under `directory` whose name has an extension. */
 export function readSourceFiles(directory: string): SourceFile[] {
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name))
-    .map((filePath) => ({ path: filePath, text: readFileSync(filePath, 'utf8') }));
+  return listFiles(directory, /\w\.\w+$/).map((path) => ({
+    path,
+    text: readFileSync(path, 'utf8'),
+  }));
 }

@@ -14,7 +14,16 @@ export function runKotlinTests(appFiles: SourceFile[]): void {
   const sourcePaths = appFiles
     .filter((file) => file.path.endsWith('.kt') && !PLATFORM_IMPORT.test(file.text))
     .map((file) => file.path);
-  const options = ['-language-version', LANGUAGE_VERSION, '-Werror', '-include-runtime', '-d', JAR_PATH];
-  execFileSync('kotlinc', [...options, ...sourcePaths, KOTLIN_TEST_DIRECTORY], { stdio: 'inherit' });
+  const options = [
+    '-language-version',
+    LANGUAGE_VERSION,
+    '-Werror',
+    '-include-runtime',
+    '-d',
+    JAR_PATH,
+  ];
+  execFileSync('kotlinc', [...options, ...sourcePaths, KOTLIN_TEST_DIRECTORY], {
+    stdio: 'inherit',
+  });
   execFileSync('java', ['-jar', JAR_PATH], { stdio: 'inherit' });
 }

@@ -1,14 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import {
-  type AnyBuildPhase,
-  PBXFileReference,
-  XcodeProject,
-} from '@bacons/xcode';
+import { type AnyBuildPhase, PBXFileReference, XcodeProject } from '@bacons/xcode';
 
-import { findMissingValues } from './findMissingValues';
-import { listFiles } from './listFiles';
+import { findMissingValues } from '../findMissingValues';
+import { listFiles } from '../listFiles';
 
 const PROJECT_PATH = 'ios/GrillTimer.xcodeproj/project.pbxproj';
 

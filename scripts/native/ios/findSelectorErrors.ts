@@ -1,4 +1,4 @@
-import { findMissingValues } from './findMissingValues';
+import { findMissingValues } from '../findMissingValues';
 
 interface ModuleSources {
   /** The header that codegen generates. */

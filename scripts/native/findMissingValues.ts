@@ -1,4 +1,4 @@
-/** Returns one error message for each of `expectedValues` that `actualValues` does not contain. */
+/** Returns one error message for each distinct value of `expectedValues` not in `actualValues`. */
 export function findMissingValues(
   expectedValues: string[],
   actualValues: string[],
@@ -8,7 +8,7 @@ export function findMissingValues(
   if (expectedValues.length === 0) {
     return [`expectedValues is empty for ${containerName}`];
   }
-  return expectedValues
+  return [...new Set(expectedValues)]
     .filter((value) => !actualValues.includes(value))
     .map((value) => `${value} is missing from ${containerName}`);
 }

@@ -1,7 +1,7 @@
+import { findMissingValues } from '../findMissingValues';
 import { findMatches } from './findMatches';
 import { formatSignature } from './formatSignature';
 import type { SourceFile } from './readSourceFiles';
-import { reportMissing } from './reportMissing';
 
 const SPEC_FILE = 'NativeGrillDeviceSpec.java';
 const MODULE_FILE = 'GrillDeviceModule.kt';
@@ -10,7 +10,7 @@ const OVERRIDE = /override fun (\w+)\(([^)]*)\)(?:: ([\w?]+))?/g;
 const EMITTER = /\b(emitOn\w+)\(/g;
 
 /** Reports the methods of the codegen spec that the module lacks, and the events it never emits. */
-export function checkModuleSignatures(appFiles: SourceFile[], codegenFiles: SourceFile[]): string[] {
+export function findSignatureErrors(appFiles: SourceFile[], codegenFiles: SourceFile[]): string[] {
   const specMethods = findMatches(codegenFiles, SPEC_FILE, ABSTRACT_METHOD).map(
     ([returnType, name, parameterList]) => formatSignature(name, parameterList, returnType),
   );
@@ -18,11 +18,11 @@ export function checkModuleSignatures(appFiles: SourceFile[], codegenFiles: Sour
     ([name, parameterList, returnType]) => formatSignature(name, parameterList, returnType),
   );
   return [
-    ...reportMissing(`${MODULE_FILE} does not override`, specMethods, overrides),
-    ...reportMissing(
-      `${MODULE_FILE} never calls`,
+    ...findMissingValues(specMethods, overrides, MODULE_FILE),
+    ...findMissingValues(
       findMatches(codegenFiles, SPEC_FILE, EMITTER).flat(),
       findMatches(appFiles, MODULE_FILE, EMITTER).flat(),
+      MODULE_FILE,
     ),
   ];
 }
