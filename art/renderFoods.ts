@@ -1,6 +1,6 @@
 // Usage: npm run render:foods [-- <food id>...]
-import { mkdir, writeFile } from 'node:fs/promises';
 import { format, resolveConfig } from 'prettier';
+import { writeAsset } from './common/writeAsset';
 import { foodDrawings } from './foods/foodDrawings';
 import { FOOD_STATES, renderFood } from './foods/renderer/renderFood';
 
@@ -17,19 +17,21 @@ const getImportName = (foodId: string, state: string) =>
 async function writeImages(foodId: string): Promise<void> {
   const drawFood = foodDrawings.get(foodId);
   if (!drawFood) {
-    throw new Error(`Unknown food id "${foodId}". Expected one of: ${FOOD_IDS.join(', ')}.`);
+    throw new RangeError(`foodId must be one of ${FOOD_IDS.join(', ')}, received "${foodId}"`);
   }
-  const images = await renderFood(drawFood);
-  await Promise.all(images.map(({ state, image }) => image.toFile(getImagePath(foodId, state))));
+  for (const { state, image } of await renderFood(drawFood)) {
+    await writeAsset(getImagePath(foodId, state), await image.toBuffer());
+  }
 }
 
 async function writeImageModule(): Promise<void> {
+  // Sorted, as the import-x/order lint rule requires.
   const imports = FOOD_IDS.flatMap((foodId) =>
     FOOD_STATES.map(
       (state) =>
         `import ${getImportName(foodId, state)} from '../../${getImagePath(foodId, state)}';`,
     ),
-  );
+  ).sort();
   const entries = FOOD_IDS.map((foodId) => {
     const properties = FOOD_STATES.map((state) => `${state}: ${getImportName(foodId, state)}`);
     return `${foodId}: { ${properties.join(', ')} },`;
@@ -43,15 +45,11 @@ async function writeImageModule(): Promise<void> {
       ${entries.join('\n')}
     };`;
   const options = await resolveConfig(MODULE_PATH);
-  await writeFile(MODULE_PATH, await format(source, { ...options, filepath: MODULE_PATH }));
+  await writeAsset(MODULE_PATH, await format(source, { ...options, filepath: MODULE_PATH }));
 }
 
 async function renderFoods(foodIds: string[]): Promise<void> {
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  for (const foodId of foodIds) {
-    await writeImages(foodId);
-    console.log(`Rendered ${foodId}`);
-  }
+  for (const foodId of foodIds) await writeImages(foodId);
   await writeImageModule();
 }
 

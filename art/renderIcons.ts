@@ -1,9 +1,9 @@
+import { writeAsset } from './common/writeAsset';
 import { drawMaskedIcon } from './icons/drawMaskedIcon';
 import { rasterizeIcon } from './icons/rasterizeIcon';
 import { writeAndroidIcons } from './icons/writeAndroidIcons';
 import { writeIosIcons } from './icons/writeIosIcons';
 import { writeTabIcons } from './icons/writeTabIcons';
-import { writeAsset } from './scene/writeAsset';
 
 async function renderIcons(): Promise<void> {
   await writeTabIcons();

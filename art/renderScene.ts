@@ -1,3 +1,4 @@
+import { writeAsset } from './common/writeAsset';
 import { createCelebration } from './lottie/createCelebration';
 import { createCoalGlow } from './lottie/createCoalGlow';
 import { createFlareUp } from './lottie/createFlareUp';
@@ -12,7 +13,6 @@ import { renderGlow } from './scene/renderGlow';
 import { renderGrateBar } from './scene/renderGrateBar';
 import { renderLid } from './scene/renderLid';
 import { renderVignette } from './scene/renderVignette';
-import { writeAsset } from './scene/writeAsset';
 
 const LOSSY = { quality: 86, smartSubsample: true };
 // The app stretches these images, which would magnify compression artifacts.

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 const MAX_BYTECODE_BYTES = 4_500_000;
 const MAX_ASSET_BYTES = 6_000_000;
-const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 
 function checkSize(name: string, byteCount: number, maxByteCount: number): void {
   console.log(`${name}: ${(byteCount / 1e6).toFixed(2)} MB`);
@@ -32,14 +32,14 @@ for (const platform of ['android', 'ios']) {
   ];
   execFileSync('react-native', ['bundle', ...bundleOptions], { stdio: 'inherit' });
   execFileSync(
-    HERMESC,
+    HERMESC_PATH,
     ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
   checkSize(`${platform} bytecode`, statSync(bytecodePath).size, MAX_BYTECODE_BYTES);
 }
 
-const assetBytes = readdirSync('assets', { recursive: true, withFileTypes: true })
+const assetByteCount = readdirSync('assets', { recursive: true, withFileTypes: true })
   .filter((entry) => entry.isFile())
   .reduce((total, entry) => total + statSync(join(entry.parentPath, entry.name)).size, 0);
-checkSize('Art, fonts and sounds', assetBytes, MAX_ASSET_BYTES);
+checkSize('Art, fonts and sounds', assetByteCount, MAX_ASSET_BYTES);

@@ -1,3 +1,5 @@
+export type Random = ReturnType<typeof createRandom>;
+
 /** Returns a generator of reproducible numbers in [minimum, maximum). */
 export function createRandom(seed: number) {
   let state = Math.imul(seed, 0x9e3779b1);

@@ -18,13 +18,13 @@ export function drawChickenKebab(pickColor: PickColor): FoodLayer[] {
     pickColor('#a03c8c', '#94406e'),
   ];
   return SKEWER_TRANSFORMS.flatMap((transform, skewerIndex) => {
-    const threadAt = (x: number) =>
+    const createPieceTransform = (x: number) =>
       `${transform} translate(${x} ${getRandom(-5, 5)}) rotate(${getRandom(-11, 11)})`;
     const vegetables = createList(3, (index) => ({
       outline: 'M-22-54Q-4-62 10-56Q30 0 10 56Q-4 62-22 54Q-10 0-22-54Z',
       color: vegetableColors[(index + skewerIndex) % vegetableColors.length]!,
       material: { ...SMOOTH_SKIN, bevel: 15, thickness: 8 },
-      transform: threadAt(index * 126 - 126),
+      transform: createPieceTransform(index * 126 - 126),
     }));
     const cubes = createList(4, (index) => ({
       outline: traceBlock(96, getRandom(90, 102), 30),
@@ -32,7 +32,7 @@ export function drawChickenKebab(pickColor: PickColor): FoodLayer[] {
       markup: `<g transform="rotate(${index * 80}) translate(-150 -90)">${BLACK_PEPPER + CHOPPED_HERBS}</g>`,
       material: { ...POULTRY, bevel: 26, thickness: 10, warp: 7, bumpHeight: 2.2 },
       sear: FINE_SEAR,
-      transform: threadAt(index * 126 - 189),
+      transform: createPieceTransform(index * 126 - 189),
     }));
     return [drawSkewer(transform), ...vegetables, ...cubes];
   });

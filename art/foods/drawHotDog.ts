@@ -4,12 +4,12 @@ import { SMOOTH_SKIN } from './toolkit/materials';
 import { fillPath, strokePath } from './toolkit/paint';
 import { createList, repeatSvg, traceLeaf } from './toolkit/paths';
 
-const FRANK = createTube('-225,2 0,-2 225,2', [36, 36]);
+const FRANKFURTER = createTube('-225,2 0,-2 225,2', [36, 36]);
 
 export function drawHotDog(pickColor: PickColor): FoodLayer[] {
   const slashes = repeatSvg(6, (index) => traceLeaf([index * 68 - 190, 23], -48, 62, 13));
   return createList(3, (index) => ({
-    outline: FRANK.outline,
+    outline: FRANKFURTER.outline,
     color: pickColor('#e0805f', '#c0431f'),
     markup:
       strokePath(slashes, pickColor('#d87054', '#4c160a'), 11, { blur: 3.5 }) +

@@ -1,5 +1,5 @@
 import type { Sharp } from 'sharp';
-import { rasterizeSvg } from '../scene/rasterizeSvg';
+import { rasterizeSvg } from '../common/rasterizeSvg';
 import { LOGO_DIAMETER } from './logoPaths';
 
 /** Renders a square PNG of `size` pixels; `logoRatio` is the logo's diameter divided by `size`. */

@@ -1,4 +1,4 @@
-import { writeAsset } from '../scene/writeAsset';
+import { writeAsset } from '../common/writeAsset';
 import { drawMaskedIcon } from './drawMaskedIcon';
 import { ICON_LAYERS } from './iconLayers';
 import { LOGO_DIAMETER, LOGO_PATHS, LOGO_STROKE_WIDTH } from './logoPaths';

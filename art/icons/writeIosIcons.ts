@@ -1,4 +1,4 @@
-import { writeAsset } from '../scene/writeAsset';
+import { writeAsset } from '../common/writeAsset';
 import { ICON_LAYERS } from './iconLayers';
 import { IMAGE_SCALES } from './imageScales';
 import { rasterizeIcon } from './rasterizeIcon';

@@ -1,6 +1,6 @@
 import { Flame, ListOrdered, Settings } from 'lucide-static';
 import sharp from 'sharp';
-import { writeAsset } from '../scene/writeAsset';
+import { writeAsset } from '../common/writeAsset';
 import { IMAGE_SCALES } from './imageScales';
 
 const LUCIDE_ICON_BY_TAB = { grill: Flame, plans: ListOrdered, settings: Settings };

@@ -1,5 +1,4 @@
-import { createRandom } from '../../scripts/createRandom';
-import type { Random } from '../scene/Random';
+import { createRandom, type Random } from '../../scripts/createRandom';
 import { createAnimation, FRAME_RATE, type Layer } from './createAnimation';
 import { createSpark } from './createSpark';
 import { createSolidFill } from './fill';
@@ -22,9 +21,9 @@ function getBurstPosition(angle: number, distance: number): Point {
 
 function createConfettiLayer(getRandom: Random, color: string, index: number): Layer {
   const angle = -140 + (280 * (index + getRandom(0, 1))) / CONFETTI_COUNT_PER_COLOR;
-  const range = getRandom(60, 226);
-  const fall = getRandom(70, 100) + 0.5 * (140 - Math.abs(angle));
-  const spin = getRandom(-420, 420);
+  const burstRadius = getRandom(60, 226);
+  const fallDistance = getRandom(70, 100) + 0.5 * (140 - Math.abs(angle));
+  const spinDegrees = getRandom(-420, 420);
   const tumbleRate = getRandom(8, 14);
   const geometry =
     index % 4 === 0
@@ -35,11 +34,14 @@ function createConfettiLayer(getRandom: Random, color: string, index: number): L
     shapes: [createShape(geometry, createSolidFill(color))],
     samples: sampleInterval(getRandom(1, 8), FRAME_COUNT - getRandom(2, 12), 12),
     getPose(progress) {
-      const [x, y] = getBurstPosition(angle, range * (1 - Math.exp(-7 * progress)));
+      const [x, y] = getBurstPosition(angle, burstRadius * (1 - Math.exp(-7 * progress)));
       return {
-        position: [x + 8 * progress * Math.sin(tumbleRate * progress), y + fall * progress ** 2],
+        position: [
+          x + 8 * progress * Math.sin(tumbleRate * progress),
+          y + fallDistance * progress ** 2,
+        ],
         scale: [1, 0.65 + 0.35 * Math.cos(1.6 * tumbleRate * progress)],
-        rotation: angle + spin * progress,
+        rotation: angle + spinDegrees * progress,
         opacity: getEnvelope(progress, 0.05, 0.8),
       };
     },
@@ -48,13 +50,13 @@ function createConfettiLayer(getRandom: Random, color: string, index: number): L
 
 function createSparkLayer(getRandom: Random, index: number): Layer {
   const angle = (360 * (index + getRandom(0, 0.6))) / SPARK_COUNT;
-  const range = getRandom(150, 205);
+  const burstRadius = getRandom(150, 205);
   return {
     name: 'spark',
     shapes: createSpark(3.5, 44),
     samples: sampleInterval(getRandom(1, 5), getRandom(38, 56), 7),
     getPose: (progress) => ({
-      position: getBurstPosition(angle, 20 + range * easeOut(progress)),
+      position: getBurstPosition(angle, 20 + burstRadius * easeOut(progress)),
       scale: [1 - 0.3 * progress, 1.1 - progress],
       rotation: angle,
       opacity: getEnvelope(progress, 0.1, 0.55),

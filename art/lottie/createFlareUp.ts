@@ -1,5 +1,4 @@
-import { createRandom } from '../../scripts/createRandom';
-import type { Random } from '../scene/Random';
+import { createRandom, type Random } from '../../scripts/createRandom';
 import { createAnimation, type Layer } from './createAnimation';
 import { createRibbon } from './createRibbon';
 import { createSpark } from './createSpark';
@@ -85,7 +84,7 @@ function createEmberLayer(getRandom: Random, index: number): Layer {
   const x = -70 + (140 * index) / (EMBER_COUNT - 1);
   const y = getRandom(-46, -10);
   const drift = 0.3 * x + getRandom(-14, 14);
-  const rise = getRandom(48, 74);
+  const riseDistance = getRandom(48, 74);
   return {
     name: 'ember',
     shapes: createSpark(getRandom(2, 3), getRandom(4, 7)),
@@ -93,7 +92,7 @@ function createEmberLayer(getRandom: Random, index: number): Layer {
     getPose: (progress) => ({
       position: [
         CENTER + x + drift * progress + 4 * Math.sin(6 * progress + index),
-        CENTER + y - rise * progress,
+        CENTER + y - riseDistance * progress,
       ],
       rotation: drift,
       opacity: getEnvelope(progress, 0.15, 0.6),

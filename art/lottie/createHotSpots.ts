@@ -1,5 +1,4 @@
-import { createRandom } from '../../scripts/createRandom';
-import type { Random } from '../scene/Random';
+import { createRandom, type Random } from '../../scripts/createRandom';
 import { createAnimation, FRAME_RATE, type Layer } from './createAnimation';
 import { createSpark } from './createSpark';
 import type { Point } from './property';
@@ -38,7 +37,7 @@ function createSpotLayer([x, y]: Point, index: number): Layer {
 function createSparkLayer(getRandom: Random, index: number): Layer {
   const [x, y] = [getRandom(130, 382), getRandom(220, 440)];
   const drift = getRandom(-36, 36);
-  const rise = getRandom(110, 170);
+  const riseDistance = getRandom(110, 170);
   return {
     name: 'spark',
     shapes: createSpark(getRandom(1.8, 2.6), getRandom(4, 7)),
@@ -47,7 +46,7 @@ function createSparkLayer(getRandom: Random, index: number): Layer {
       const age = Math.min(1, progress / SPARK_DUTY_CYCLE);
       const swayAngle = 6 * age + index;
       return {
-        position: [x + drift * age + 9 * Math.sin(swayAngle), y - rise * age],
+        position: [x + drift * age + 9 * Math.sin(swayAngle), y - riseDistance * age],
         rotation: 0.4 * drift + 22 * Math.cos(swayAngle),
         opacity: getEnvelope(age, 0.1, 0.45),
       };

@@ -21,21 +21,21 @@ function traceOutline(
 ): BezierPath {
   const path: BezierPath = { c: true, v: [], i: [], o: [] };
   for (const side of [-1, 1]) {
-    const getEdgePoint = (travel: number): Point => {
-      const { center, halfWidth } = getSection(side < 0 ? travel : 1 - travel);
+    const getEdgePoint = (edgeFraction: number): Point => {
+      const { center, halfWidth } = getSection(side < 0 ? edgeFraction : 1 - edgeFraction);
       return [center[0] + side * halfWidth, center[1]];
     };
-    const getTangent = (travel: number, direction: number): Point => {
-      const [x, y] = getEdgePoint(travel);
-      const [nextX, nextY] = getEdgePoint(travel + direction * DERIVATIVE_STEP);
+    const getTangent = (edgeFraction: number, direction: number): Point => {
+      const [x, y] = getEdgePoint(edgeFraction);
+      const [nextX, nextY] = getEdgePoint(edgeFraction + direction * DERIVATIVE_STEP);
       const scale = 1 / (3 * segmentCount * DERIVATIVE_STEP);
       return roundPoint([(nextX - x) * scale, (nextY - y) * scale]);
     };
     for (let index = 0; index <= segmentCount; index++) {
-      const travel = index / segmentCount;
-      path.v.push(roundPoint(getEdgePoint(travel)));
-      path.i.push(index === 0 ? [0, 0] : getTangent(travel, -1));
-      path.o.push(index === segmentCount ? [0, 0] : getTangent(travel, 1));
+      const edgeFraction = index / segmentCount;
+      path.v.push(roundPoint(getEdgePoint(edgeFraction)));
+      path.i.push(index === 0 ? [0, 0] : getTangent(edgeFraction, -1));
+      path.o.push(index === segmentCount ? [0, 0] : getTangent(edgeFraction, 1));
     }
   }
   return path;

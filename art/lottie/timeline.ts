@@ -1,4 +1,4 @@
-import { mixValues, smoothStep } from '../foods/renderer/interpolation';
+import { mixValues, smoothStep } from '../common/interpolation';
 import type { Sample } from './property';
 
 /** Samples one pass of progress from `startFrame` to `endFrame`. */

@@ -1,4 +1,4 @@
-import { mixValues } from '../foods/renderer/interpolation';
+import { mixValues } from '../common/interpolation';
 
 /** sRGB channels from 0 to 255. */
 export type Rgb = readonly [red: number, green: number, blue: number];

@@ -1,12 +1,12 @@
-import type { Random } from './Random';
-import { mixValues, smoothStep } from '../foods/renderer/interpolation';
-import { sampleCellBorderDistance } from '../foods/renderer/noise';
+import type { Random } from '../../scripts/createRandom';
+import { mixValues, smoothStep } from '../common/interpolation';
+import { sampleCellBorderDistance } from '../common/noise';
 import { sampleSeededFractalNoise, sampleSeededNoise } from './seededNoise';
 
 export interface LumpSurface {
   height: number;
   albedo: number;
-  /** Share of the local heat that is visible: 0 under a cold crust, 1 in an open crack. */
+  /** Fraction of the local heat that is visible: 0 under a cold crust, 1 in an open crack. */
   emissivity: number;
 }
 
@@ -73,15 +73,18 @@ export function createLump(getRandom: Random, radius: number): Lump {
       const grain = sampleSeededNoise(along / 60, across / 4.5, seed + 20);
       const rim = smoothStep(radius * 0.45, 0, edgeDistance);
       // Only part of a lump is alight; cracks and the glowing rim are confined to that part.
-      const burn = smoothStep(0.35, 0.85, sampleSeededNoise(x / 95, y / 95, seed + 30));
+      const burnIntensity = smoothStep(0.35, 0.85, sampleSeededNoise(x / 95, y / 95, seed + 30));
       const crackDistance = sampleCellBorderDistance(along / 46 + seed, across / 30);
-      const crack = smoothStep(0.1, 0.6, burn) * smoothStep(0.04 + 0.08 * burn, 0, crackDistance);
+      const crack =
+        smoothStep(0.1, 0.6, burnIntensity) *
+        smoothStep(0.04 + 0.08 * burnIntensity, 0, crackDistance);
       const ashNoise = sampleSeededFractalNoise(along / 52, across / 34, seed + 50);
       const speckle = sampleSeededNoise(x / 2.2, y / 2.2, seed + 60);
       const ash = smoothStep(0.56, 0.8, ashNoise + ashBias + 0.16 * rim + 0.1 * speckle);
       const undercut = smoothStep(13, -4, edgeDistance);
-      const crackEmissivity = crack * burn * (0.7 + 0.35 * rim);
-      const rimEmissivity = (0.7 * rim + 0.2 * undercut) * (0.16 + 0.84 * burn) * (0.4 + roughness);
+      const crackEmissivity = crack * burnIntensity * (0.7 + 0.35 * rim);
+      const rimEmissivity =
+        (0.7 * rim + 0.2 * undercut) * (0.16 + 0.84 * burnIntensity) * (0.4 + roughness);
       return {
         height:
           intersectPlanes(facets, x, y, 5) +

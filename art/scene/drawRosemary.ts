@@ -1,4 +1,4 @@
-import type { Random } from './Random';
+import type { Random } from '../../scripts/createRandom';
 
 const LEAF_SPACING = 5.8;
 

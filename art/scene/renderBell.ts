@@ -1,5 +1,5 @@
 import type { Sharp } from 'sharp';
-import { rasterizeSvg } from './rasterizeSvg';
+import { rasterizeSvg } from '../common/rasterizeSvg';
 
 const DOME = 'M48 268C48 158 116 80 210 80S372 158 372 268Q210 292 48 268Z';
 

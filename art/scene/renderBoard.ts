@@ -1,12 +1,12 @@
 import type { Sharp } from 'sharp';
+import { createRandom } from '../../scripts/createRandom';
+import { smoothStep } from '../common/interpolation';
+import { rasterizeSvg } from '../common/rasterizeSvg';
 import { mixColors, scaleColor, type Rgb } from './color';
 import { computeDiffuseLight } from './computeDiffuseLight';
-import { createRandom } from '../../scripts/createRandom';
 import { drawRosemary } from './drawRosemary';
-import { smoothStep } from '../foods/renderer/interpolation';
-import { sampleSeededFractalNoise, sampleSeededNoise } from './seededNoise';
-import { rasterizeSvg } from './rasterizeSvg';
 import { renderPixels, type Pixel } from './renderPixels';
+import { sampleSeededFractalNoise, sampleSeededNoise } from './seededNoise';
 
 const WIDTH = 1000;
 const HEIGHT = 700;

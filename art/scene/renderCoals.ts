@@ -1,12 +1,11 @@
 import type { Sharp } from 'sharp';
+import { createRandom, type Random } from '../../scripts/createRandom';
+import { mixValues, smoothStep } from '../common/interpolation';
 import { addColors, scaleColor, type Rgb } from './color';
 import { computeDiffuseLight } from './computeDiffuseLight';
 import { createLump, type LumpSurface } from './createLump';
-import { createRandom } from '../../scripts/createRandom';
-import type { Random } from './Random';
-import { mixValues, smoothStep } from '../foods/renderer/interpolation';
-import { sampleSeededFractalNoise, sampleSeededNoise } from './seededNoise';
 import { renderPixels } from './renderPixels';
+import { sampleSeededFractalNoise, sampleSeededNoise } from './seededNoise';
 
 const SIZE = 1400;
 const SHADOW_WIDTH = 26;

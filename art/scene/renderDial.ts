@@ -1,5 +1,5 @@
 import type { Sharp } from 'sharp';
-import { smoothStep } from '../foods/renderer/interpolation';
+import { smoothStep } from '../common/interpolation';
 import { addColors, mixColors, scaleColor, type Rgb } from './color';
 import { renderPixels } from './renderPixels';
 import { sampleSeededNoise } from './seededNoise';

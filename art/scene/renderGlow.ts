@@ -1,6 +1,6 @@
 import type { Sharp } from 'sharp';
 import { createRandom } from '../../scripts/createRandom';
-import { smoothStep } from '../foods/renderer/interpolation';
+import { smoothStep } from '../common/interpolation';
 import { renderPixels } from './renderPixels';
 
 const SIZE = 512;

@@ -1,8 +1,8 @@
 import type { Sharp } from 'sharp';
+import { smoothStep } from '../common/interpolation';
 import { addColors, scaleColor, type Rgb } from './color';
-import { smoothStep } from '../foods/renderer/interpolation';
-import { sampleSeededFractalNoise } from './seededNoise';
 import { renderPixels } from './renderPixels';
+import { sampleSeededFractalNoise } from './seededNoise';
 
 const WIDTH = 48;
 const HEIGHT = 1024;

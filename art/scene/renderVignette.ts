@@ -3,7 +3,7 @@ import { renderPixels } from './renderPixels';
 
 const SIZE = 256;
 
-/** Share of light that passes the two walls of one axis at `coordinate`. */
+/** Fraction of light that passes the two walls of one axis at `coordinate`. */
 function getTransmittance(coordinate: number): number {
   const centerDistance = Math.abs((2 * coordinate) / (SIZE - 1) - 1);
   return 1 - 0.3 * centerDistance ** 4 - 0.5 * centerDistance ** 16;

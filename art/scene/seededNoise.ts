@@ -1,4 +1,4 @@
-import { sampleFractalNoise, sampleNoise } from '../foods/renderer/noise';
+import { sampleFractalNoise, sampleNoise } from '../common/noise';
 
 // Both functions return about 0 to 1. `seed` selects a region of the same noise field.
 

@@ -107,7 +107,7 @@ export const renderWoodblock = createPercussionRenderer(WOODBLOCK_PARTIALS, 0.00
 
 /** Decaying band-pass noise. The seed is fixed so that the files are reproducible. */
 export function renderNoiseBurst(centerHz: number, durationSeconds: number): Signal {
-  const getRandomValue = createRandom(centerHz);
+  const getRandom = createRandom(centerHz);
   const coefficient = 2 * Math.sin((Math.PI * centerHz) / SAMPLE_RATE_HZ);
   let lowPass = 0;
   let bandPass = 0;
@@ -115,7 +115,7 @@ export function renderNoiseBurst(centerHz: number, durationSeconds: number): Sig
   const signal = createSignal(durationSeconds, (timeSeconds) => {
     // A Chamberlin state-variable filter, which is stable for centerHz below 6000.
     lowPass += coefficient * bandPass;
-    bandPass += coefficient * (getRandomValue(-1, 1) - lowPass - 0.7 * bandPass);
+    bandPass += coefficient * (getRandom(-1, 1) - lowPass - 0.7 * bandPass);
     return bandPass * Math.exp((-2.5 * timeSeconds) / durationSeconds);
   });
   return applyFades(signal, durationSeconds / 20, durationSeconds / 2);

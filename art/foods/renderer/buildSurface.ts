@@ -1,8 +1,8 @@
+import { mixValues, smoothStep } from '../../common/interpolation';
+import { sampleFractalNoise, sampleNoise } from '../../common/noise';
 import type { FoodLayer, Material } from '../toolkit/FoodLayer';
 import { movePoint } from '../toolkit/paths';
 import { blurField, computeDistanceField, createField } from './fields';
-import { mixValues, smoothStep } from './interpolation';
-import { sampleFractalNoise, sampleNoise } from './noise';
 import { rasterizeOutline, rasterizeRelief, type Viewport } from './rasterize';
 
 /** Height difference between black and white relief markup, in drawing units. */
@@ -99,15 +99,15 @@ export async function buildSurface(layer: FoodLayer, viewport: Viewport): Promis
   const outlinePixels = await rasterizeOutline(layer, viewport);
   const reliefPixels = await rasterizeRelief(layer, viewport);
   const sourceIndices = warpIndices(viewport, material.warp);
-  const readWarped = (pixels: Buffer) =>
+  const readWarpedField = (pixels: Buffer) =>
     createField(viewport, (index) => pixels[sourceIndices[index]! * 3]! / 255);
 
-  const coverage = readWarped(outlinePixels);
+  const coverage = readWarpedField(outlinePixels);
   const edgeDistance = computeEdgeDistance(viewport, coverage, material);
   extrudeWall(viewport, material.thickness, coverage, sourceIndices);
 
   const baseHeight = computeBaseHeight(viewport, edgeDistance, material.bevel);
-  const relief = blurField(readWarped(reliefPixels), viewport, 2);
+  const relief = blurField(readWarpedField(reliefPixels), viewport, 2);
   const [grainX, grainY] = movePoint([0, 0], material.grainAngle, 1 / material.bumpSize);
   const height = createDrawingField(viewport, (index, x, y) => {
     const alongGrain = (x * grainX + y * grainY) / material.grainStretch;

@@ -1,6 +1,6 @@
+import { mixValues } from '../../common/interpolation';
 import type { Surface } from './buildSurface';
 import type { Region } from './fields';
-import { mixValues } from './interpolation';
 
 /** Creates a transparent canvas that composites in premultiplied RGBA. */
 export function createCanvas(frame: Region) {

@@ -59,13 +59,13 @@ export function computeDistanceField(
     vertical[index] = Math.min(vertical[index]!, vertical[index + width]! + 1);
   }
   return createField(region, (index, column) => {
-    let squared = vertical[index]! * vertical[index]!;
-    for (let step = 1; step * step < squared; step++) {
+    let squaredDistance = vertical[index]! * vertical[index]!;
+    for (let step = 1; step * step < squaredDistance; step++) {
       const left = column >= step ? vertical[index - step]! : limit;
       const right = column + step < width ? vertical[index + step]! : limit;
       const nearest = Math.min(left, right);
-      squared = Math.min(squared, nearest * nearest + step * step);
+      squaredDistance = Math.min(squaredDistance, nearest * nearest + step * step);
     }
-    return Math.sqrt(squared);
+    return Math.sqrt(squaredDistance);
   });
 }

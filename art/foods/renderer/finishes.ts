@@ -1,9 +1,9 @@
+import { mixValues, smoothStep } from '../../common/interpolation';
+import { sampleCellBorderDistance, sampleFractalNoise, sampleNoise } from '../../common/noise';
 import type { FoodLayer, Sear } from '../toolkit/FoodLayer';
 import { movePoint } from '../toolkit/paths';
 import { createDrawingField, type Surface } from './buildSurface';
 import { blurField, createField } from './fields';
-import { mixValues, smoothStep } from './interpolation';
-import { sampleCellBorderDistance, sampleFractalNoise, sampleNoise } from './noise';
 
 /** Unlit appearance of a layer in one state. */
 export interface Finish {
@@ -28,7 +28,7 @@ const COOKED_GAMMA = 0.87;
 const CRACK_CELL_SIZE = 54;
 const RIM_RADIUS_PIXELS = 9;
 
-/** Skips the pixels outside the silhouette, where noise would be computed for nothing. */
+/** Calls `getValue` only where `coverage` is nonzero, because sampling noise is expensive. */
 function createCoveredField(
   { viewport, coverage }: Surface,
   getValue: (index: number, x: number, y: number) => number,
@@ -122,7 +122,7 @@ function computeCracks(surface: Surface, seed: number): Float32Array {
 
 export function createBurntFinish(surface: Surface, layer: FoodLayer, cooked: Finish): Finish {
   const { viewport, coverage, edgeDistance, prominence } = surface;
-  // Any number that differs between outlines keeps foods from sharing one crack pattern.
+  // `seed` varies with the outline, so that foods have different crack patterns.
   const seed = layer.outline.length;
   const cracks = computeCracks(surface, seed);
   const embers = cracks.map((crack) => smoothStep(0.3, 1.05, crack));

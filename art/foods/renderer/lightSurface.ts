@@ -1,6 +1,6 @@
+import { smoothStep } from '../../common/interpolation';
 import type { Surface } from './buildSurface';
 import type { Finish } from './finishes';
-import { smoothStep } from './interpolation';
 
 const KEY_LIGHT = { x: -0.42, y: -0.56, z: 0.71 };
 /** Normals at the centres of highlights. The first is near vertical, so flat food glistens too. */

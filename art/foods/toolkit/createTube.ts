@@ -68,9 +68,13 @@ export function createTube(spine: string, radii: [number, number, ...number[]]) 
     getPoint,
     getAngle,
     traceAlong: (offset: number, start = 0, end = 1) => traceLine(sampleSide(offset, start, end)),
-    /** `bow` bends the line towards the end of the spine, as a fraction of the radius. */
-    traceAcross(position: number, bow = 0.5) {
-      const control = movePoint(getCenter(position), getAngle(position), bow * getRadius(position));
+    /** `curvature` bends the line towards the end of the spine, as a fraction of the radius. */
+    traceAcross(position: number, curvature = 0.5) {
+      const control = movePoint(
+        getCenter(position),
+        getAngle(position),
+        curvature * getRadius(position),
+      );
       const [start, end] = [getPoint(position, -1.1), getPoint(position, 1.1)];
       return `M${start.join(' ')}Q${control.join(' ')} ${end.join(' ')}`;
     },

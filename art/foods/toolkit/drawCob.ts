@@ -22,13 +22,13 @@ function traceKernel(column: number, row: number): string {
     return `${position * 350 - 160} ${y}`;
   };
   const [near, far] = [0.02, 0.98];
-  const curveAround = (corner: string, end: string) => `C${corner} ${corner} ${end}`;
+  const traceCornerCurve = (corner: string, end: string) => `C${corner} ${corner} ${end}`;
   return (
     `M${getCorner(0.5, near)}` +
-    curveAround(getCorner(far, near), getCorner(far, 0.5)) +
-    curveAround(getCorner(far, far), getCorner(0.5, far)) +
-    curveAround(getCorner(near, far), getCorner(near, 0.5)) +
-    curveAround(getCorner(near, near), getCorner(0.5, near))
+    traceCornerCurve(getCorner(far, near), getCorner(far, 0.5)) +
+    traceCornerCurve(getCorner(far, far), getCorner(0.5, far)) +
+    traceCornerCurve(getCorner(near, far), getCorner(near, 0.5)) +
+    traceCornerCurve(getCorner(near, near), getCorner(0.5, near))
   );
 }
 

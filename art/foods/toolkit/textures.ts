@@ -1,8 +1,6 @@
-import { createRandom } from '../../../scripts/createRandom';
+import { createRandom, type Random } from '../../../scripts/createRandom';
 import { fillPath } from './paint';
 import { createList, movePoint, type Point, repeatSvg, traceLine } from './paths';
-
-type Random = ReturnType<typeof createRandom>;
 
 /** Covers layers drawn around the origin as well as layers drawn on the canvas. */
 const pickPoint = (getRandom: Random): Point => [getRandom(-300, 620), getRandom(-200, 470)];
@@ -27,13 +25,13 @@ export function traceVeins({ count, angle, spread, length, width }: VeinOptions)
       const taper = Math.sin((index * Math.PI) / 6);
       return { point, radius: (width / 2) * scale * taper * getRandom(0.3, 1.3) };
     });
-    const sampleSide = (turn: number) =>
-      spine.map((node) => movePoint(node.point, angle + turn, node.radius));
+    const sampleSide = (angleOffset: number) =>
+      spine.map((node) => movePoint(node.point, angle + angleOffset, node.radius));
     return `${traceLine([...sampleSide(-90), ...sampleSide(90).reverse()])}Z`;
   });
 }
 
-/** Paints soft clouds of fat under coarse and fine veins that run along `angle`. */
+/** Paints blurred fat under coarse and fine veins that run along `angle`. */
 export function paintMarbling(color: string, angle: number, opacity: number): string {
   const coarse = traceVeins({ count: 330, angle, spread: 50, length: 84, width: 6 });
   const fine = traceVeins({ count: 1500, angle, spread: 75, length: 32, width: 3.4 });

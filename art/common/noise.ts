@@ -1,4 +1,4 @@
-import { createRandom } from '../../../scripts/createRandom';
+import { createRandom } from '../../scripts/createRandom';
 import { mixValues } from './interpolation';
 
 const getRandom = createRandom(1);

@@ -1,3 +1,0 @@
-import type { createRandom } from '../../scripts/createRandom';
-
-export type Random = ReturnType<typeof createRandom>;
