@@ -16,21 +16,21 @@ export function createTicker(clock: TimerClock): Ticker {
   let displayedMs = clock.getNowMs();
   let cancelTimeout = () => {};
 
-  function getLatestTickMs(): number {
-    return phaseMs + Math.floor((clock.getNowMs() - phaseMs) / SECOND_MS) * SECOND_MS;
+  function getLatestTickMs(nowMs: number): number {
+    return phaseMs + Math.floor((nowMs - phaseMs) / SECOND_MS) * SECOND_MS;
   }
 
-  function updateDisplayedTime(): number {
-    displayedMs = Math.max(displayedMs, getLatestTickMs());
+  function updateDisplayedTime(nowMs: number): number {
+    displayedMs = Math.max(displayedMs, getLatestTickMs(nowMs));
     return displayedMs;
   }
 
   function restartTimeout(): void {
     cancelTimeout();
     if (subscriberCount === 0) return;
-    updateDisplayedTime();
-    const delayMs = getLatestTickMs() + SECOND_MS - clock.getNowMs();
-    cancelTimeout = clock.scheduleTimeout(emitTick, delayMs);
+    const nowMs = clock.getNowMs();
+    updateDisplayedTime(nowMs);
+    cancelTimeout = clock.scheduleTimeout(emitTick, getLatestTickMs(nowMs) + SECOND_MS - nowMs);
   }
 
   function emitTick(): void {
@@ -40,7 +40,7 @@ export function createTicker(clock: TimerClock): Ticker {
 
   return {
     // While ticking, the clock is read once per tick instead of once per subscriber.
-    get: () => (subscriberCount > 0 ? displayedMs : updateDisplayedTime()),
+    get: () => (subscriberCount > 0 ? displayedMs : updateDisplayedTime(clock.getNowMs())),
     subscribe(listener) {
       const unsubscribe = ticks.subscribe(listener);
       subscriberCount += 1;

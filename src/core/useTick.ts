@@ -41,3 +41,8 @@ export function useTick<Value extends string | number | boolean | null>(
   );
   return useSyncExternalStore(subscribe, () => select(ticker.get()));
 }
+
+/** The displayed time, rounded down to `intervalMs`. Callers with equal intervals render together. */
+export function useCoarseTimeMs(intervalMs: number): number {
+  return useTick((nowMs) => nowMs - (nowMs % intervalMs));
+}

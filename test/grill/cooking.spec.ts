@@ -88,9 +88,27 @@ test.describe('with a steak cooking', () => {
   }
 
   test('a long press and a drag move the card to another slot', async ({ app }) => {
-    const { x, width } = await app.cards.boundingBox();
-    await dragElement(app.page, app.cards, width * 0.8, 0, 1000);
-    await expect.poll(async () => (await app.cards.boundingBox()).x).toBeCloseTo(x + width, 0);
+    const { y, height } = await app.cards.boundingBox();
+    // The only card is 1.5 slots high.
+    const slotHeight = height / 1.5;
+    await dragElement(app.page, app.cards, 0, slotHeight * 0.8, 1000);
+    await expect(app.cards).toHaveCount(1);
+    await expect.poll(async () => (await app.cards.boundingBox()).y).toBeCloseTo(y + slotHeight, 0);
+  });
+
+  test('dropping a card on another swaps their slots', async ({ app }) => {
+    await app.startFoods(['corn', 'shrimp', 'burger']);
+    const steakBox = await app.getCard('Steak').boundingBox();
+    const cornBox = await app.getCard('Corn').boundingBox();
+    await dragElement(
+      app.page,
+      app.getCard('Corn'),
+      steakBox.x - cornBox.x,
+      steakBox.y - cornBox.y,
+      1000,
+    );
+    await expect.poll(() => app.getCard('Steak').boundingBox()).toEqual(cornBox);
+    expect(await app.getCard('Corn').boundingBox()).toEqual(steakBox);
   });
 
   test('dragging the sheet down closes it', async ({ app }) => {

@@ -1,10 +1,13 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Grate } from '../../grill/grate/Grate';
-import { computeSlotGrid, getSlotFrame } from '../../grill/grate/slots';
+import { computeSlotGrid, getSlotFrame, isSlotAboveFree } from '../../grill/grate/slots';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { colors } from '../../ui/theme';
+import type { Size } from '../../ui/useLayoutSize';
 import { useRound } from '../Game';
+import type { GameItem } from '../round/GameItem';
 import { FinalCountdown } from './FinalCountdown';
 import { FloatingLabels } from './FloatingLabels';
 import { GameItemCard } from './GameItemCard';
@@ -22,28 +25,34 @@ function EmptyGrateHint() {
   );
 }
 
+function GrateContent({ items, size }: { items: GameItem[]; size: Size }) {
+  const isPaused = useRound(({ state }) => state === 'paused');
+  const grid = useMemo(() => computeSlotGrid(size), [size]);
+  return (
+    <>
+      <FinalCountdown />
+      <View aria-hidden={isPaused} collapsable={false} style={[layout.fill, layout.centered]}>
+        {items.length === 0 && !isPaused && <EmptyGrateHint />}
+        {items.map((item) => (
+          <GameItemCard
+            key={item.id}
+            item={item}
+            grid={grid}
+            isSlotAboveFree={isSlotAboveFree(grid, item.slotIndex, items)}
+            isDisabled={isPaused}
+          />
+        ))}
+      </View>
+      <FloatingLabels area="grate" getFrame={(slotIndex) => getSlotFrame(grid, slotIndex)} />
+      {isPaused && <PausePanel />}
+    </>
+  );
+}
+
 export function GameGrate() {
   const items = useRound((round) => round.items);
-  const isPaused = useRound(({ state }) => state === 'paused');
   return (
-    <Grate itemCount={items.length}>
-      {(size) => (
-        <>
-          <FinalCountdown />
-          <View aria-hidden={isPaused} collapsable={false} style={[layout.fill, layout.centered]}>
-            {items.length === 0 && !isPaused && <EmptyGrateHint />}
-            {items.map((item) => (
-              <GameItemCard key={item.id} item={item} grateSize={size} isDisabled={isPaused} />
-            ))}
-          </View>
-          <FloatingLabels
-            area="grate"
-            getFrame={(slotIndex) => getSlotFrame(computeSlotGrid(size), slotIndex)}
-          />
-          {isPaused && <PausePanel />}
-        </>
-      )}
-    </Grate>
+    <Grate itemCount={items.length}>{(size) => <GrateContent items={items} size={size} />}</Grate>
   );
 }
 

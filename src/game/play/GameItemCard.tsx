@@ -1,16 +1,14 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import smoke from '../../../assets/lottie/smoke.json';
 import smokePuff from '../../../assets/lottie/smoke_puff.json';
 import { formatCountdown } from '../../core/duration';
 import { CookingFood } from '../../grill/grate/CookingFood';
-import { SlotContent } from '../../grill/grate/SlotContent';
-import { computeSlotGrid, getSlotFrame } from '../../grill/grate/slots';
+import { FoodCard } from '../../grill/grate/FoodCard';
+import { type SlotGrid, getSlotFrame } from '../../grill/grate/slots';
 import { getStage } from '../../grill/timer/doneness';
 import { LottieLayer } from '../../ui/LottieLayer';
-import { Pressable } from '../../ui/Pressable';
 import type { ColorName } from '../../ui/theme';
-import type { Size } from '../../ui/useLayoutSize';
 import { useGame, useRoundTick } from '../Game';
 import {
   type GameItem,
@@ -48,14 +46,19 @@ const GameFood = memo(function GameFood({ item, width }: { item: GameItem; width
 
 interface Props {
   item: GameItem;
-  grateSize: Size;
+  grid: SlotGrid;
+  isSlotAboveFree: boolean;
   isDisabled: boolean;
 }
 
-export const GameItemCard = memo(function GameItemCard({ item, grateSize, isDisabled }: Props) {
+export const GameItemCard = memo(function GameItemCard({
+  item,
+  grid,
+  isSlotAboveFree,
+  isDisabled,
+}: Props) {
   const { sendEvent } = useGame();
   const phase = useRoundTick((elapsedMs) => getItemPhase(item, elapsedMs));
-  const grid = computeSlotGrid(grateSize);
   const tapWindow = getTapWindow(item);
   const prompt = PROMPTS[phase];
   const countdown = (
@@ -63,25 +66,18 @@ export const GameItemCard = memo(function GameItemCard({ item, grateSize, isDisa
   );
 
   return (
-    <Pressable
+    <FoodCard
       testID="game-item"
       disabled={isDisabled}
       onPress={() => sendEvent({ type: 'TAP_ITEM', itemId: item.id })}
-      style={[styles.card, getSlotFrame(grid, item.slotIndex)]}
-    >
-      <SlotContent
-        grid={grid}
-        renderFood={(width) => <GameFood item={item} width={width} />}
-        name={item.food.name}
-        headline={prompt?.headline ?? countdown}
-        detail={prompt?.detail ?? `to ${tapWindow.action}`}
-        dueColor={prompt?.color}
-        footer={phase !== 'burnt' && <TimingBar tapWindow={tapWindow} isLate={phase === 'late'} />}
-      />
-    </Pressable>
+      frame={getSlotFrame(grid, item.slotIndex)}
+      isSlotAboveFree={isSlotAboveFree}
+      renderFood={(width) => <GameFood item={item} width={width} />}
+      name={item.food.name}
+      headline={prompt?.headline ?? countdown}
+      detail={prompt?.detail ?? `to ${tapWindow.action}`}
+      dueColor={prompt?.color}
+      footer={phase !== 'burnt' && <TimingBar tapWindow={tapWindow} isLate={phase === 'late'} />}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  card: { position: 'absolute' },
 });

@@ -3,12 +3,13 @@ import type { Size } from '../../ui/useLayoutSize';
 
 export const SLOT_COUNT = 12;
 
-/** Spreads the first items out from the middle, which leaves them room. */
-const SLOT_FILL_ORDER = [4, 6, 8, 10, 0, 2, 3, 5, 1, 7, 9, 11];
+/** The first three slots are far enough apart for enlarged cards. */
+const SLOT_FILL_ORDER = [4, 9, 11, 0, 2, 7, 3, 5, 6, 8, 1, 10];
+const ENLARGED_CARD_SCALE = 1.5;
 const COLUMN_COUNTS = [2, 3, 4, 6];
 const GRATE_PADDING = 8;
-/** The slot at scale 1. It is wide, so that a banner on a phone does not change the columns. */
-const BASE_SLOT_SIZE = { width: 112, height: 80 };
+/** The preferred shape. It is wide, so that a banner on a phone does not change the columns. */
+const SLOT_ASPECT_RATIO = 1.24;
 
 export function findFreeSlotIndex(items: { slotIndex: number }[]): number | null {
   return (
@@ -21,8 +22,11 @@ export interface SlotGrid {
   rowCount: number;
   slotWidth: number;
   slotHeight: number;
-  /** The slot's size as a multiple of BASE_SLOT_SIZE. */
-  scale: number;
+}
+
+export interface Frame extends Size {
+  left: number;
+  top: number;
 }
 
 /** Chooses the grid that gives all slots the largest cards within `size`. */
@@ -31,10 +35,11 @@ export function computeSlotGrid({ width, height }: Size): SlotGrid {
     const rowCount = SLOT_COUNT / columnCount;
     const slotWidth = (width - 2 * GRATE_PADDING) / columnCount;
     const slotHeight = (height - 2 * GRATE_PADDING) / rowCount;
-    const scale = Math.min(slotWidth / BASE_SLOT_SIZE.width, slotHeight / BASE_SLOT_SIZE.height);
-    return { columnCount, rowCount, slotWidth, slotHeight, scale };
+    return { columnCount, rowCount, slotWidth, slotHeight };
   });
-  return grids.reduce((best, grid) => (grid.scale > best.scale ? grid : best));
+  const getCardWidth = ({ slotWidth, slotHeight }: SlotGrid) =>
+    Math.min(slotWidth, slotHeight * SLOT_ASPECT_RATIO);
+  return grids.reduce((best, grid) => (getCardWidth(grid) > getCardWidth(best) ? grid : best));
 }
 
 /** A wide grid is the transpose of a tall one, so items keep their neighbours when the phone turns. */
@@ -60,14 +65,34 @@ function getOffsetSlotIndex(
     : columnIndex * rowCount + rowIndex;
 }
 
-export function getSlotFrame(grid: SlotGrid, slotIndex: number) {
+/** With a `scale` above 1, the frame grows from the slot's centre and stays within the grid. */
+export function getSlotFrame(grid: SlotGrid, slotIndex: number, scale = 1): Frame {
   const { columnIndex, rowIndex } = getSlotCell(grid, slotIndex);
+  const getOffset = (index: number, count: number) =>
+    clamp(index - (scale - 1) / 2, 0, count - scale);
   return {
-    left: GRATE_PADDING + columnIndex * grid.slotWidth,
-    top: GRATE_PADDING + rowIndex * grid.slotHeight,
-    width: grid.slotWidth,
-    height: grid.slotHeight,
+    left: GRATE_PADDING + getOffset(columnIndex, grid.columnCount) * grid.slotWidth,
+    top: GRATE_PADDING + getOffset(rowIndex, grid.rowCount) * grid.slotHeight,
+    width: grid.slotWidth * scale,
+    height: grid.slotHeight * scale,
   };
+}
+
+export function containsPoint({ left, top, width, height }: Frame, x: number, y: number): boolean {
+  return x >= left && x < left + width && y >= top && y < top + height;
+}
+
+/** Returns the `scale` of every item's frame: above 1 when no two enlarged frames would overlap. */
+export function getCardScale(grid: SlotGrid, items: { slotIndex: number }[]): number {
+  // Unit slots keep the comparison of adjacent frames free of rounding errors.
+  const unitGrid = { ...grid, slotWidth: 1, slotHeight: 1 };
+  const frames = items.map(({ slotIndex }) =>
+    getSlotFrame(unitGrid, slotIndex, ENLARGED_CARD_SCALE),
+  );
+  const areOverlapping = (a: Frame, b: Frame) =>
+    a !== b && Math.abs(a.left - b.left) < a.width && Math.abs(a.top - b.top) < a.height;
+  const hasOverlap = frames.some((a) => frames.some((b) => areOverlapping(a, b)));
+  return hasOverlap ? 1 : ENLARGED_CARD_SCALE;
 }
 
 export function isSlotAboveFree(

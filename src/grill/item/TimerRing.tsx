@@ -10,7 +10,6 @@ import { describeItemTime, DUE_APPEARANCES, formatItemTime, getSideProgress } fr
 import { ItemFood } from './ItemFood';
 
 const STROKE_WIDTH = 11;
-const PROGRESS_STEP_COUNT = 360;
 
 interface Props {
   item: GrillItem;
@@ -18,7 +17,7 @@ interface Props {
 }
 
 function ProgressRing({ item, diameter }: Props) {
-  const fraction = useTick((nowMs) => getSideProgress(item, nowMs, PROGRESS_STEP_COUNT));
+  const fraction = useTick((nowMs) => getSideProgress(item, nowMs));
   const runningColor = item.state === 'paused' ? 'textSecondary' : 'accent';
   const centre = diameter / 2;
   const circle = {

@@ -33,8 +33,8 @@ export function describeItemTime({ state, side, flipsRequired }: ItemTimer): str
   }[state];
 }
 
-/** The elapsed share of the current side in `stepCount` steps, so that few ticks change it. */
-export function getSideProgress(item: ItemTimer, nowMs: number, stepCount: number): number {
+/** The elapsed share of the current side, from 0 to 1. */
+export function getSideProgress(item: ItemTimer, nowMs: number): number {
   const remainingMs = Math.max(0, getSideRemainingMs(item, nowMs));
-  return Math.round((1 - remainingMs / Math.max(1, item.sideTargetMs)) * stepCount) / stepCount;
+  return 1 - remainingMs / Math.max(1, item.sideTargetMs);
 }

@@ -4,7 +4,7 @@ import { FoodImage } from '../../catalog/FoodImage';
 import { clamp } from '../../core/clamp';
 import { formatCountdown, SECOND_MS } from '../../core/duration';
 import { useStore } from '../../core/Store';
-import { useTick } from '../../core/useTick';
+import { useCoarseTimeMs, useTick } from '../../core/useTick';
 import { useGrill } from '../../grill/Grill';
 import type { GrillItem } from '../../grill/GrillItem';
 import { DUE_APPEARANCES, formatItemTime } from '../../grill/item/itemDisplay';
@@ -76,7 +76,7 @@ function TimelineRow({ entry, item, schedule, elapsedFraction }: RowProps) {
 /** Every step's projected cooking, flips and rest, with the elapsed part dimmed. */
 export function RunTimeline({ run }: { run: PlanRun }) {
   const items = useStore(useGrill().items);
-  const asOfMs = useTick((nowMs) => nowMs - (nowMs % REDRAW_INTERVAL_MS));
+  const asOfMs = useCoarseTimeMs(REDRAW_INTERVAL_MS);
   const schedule = usePlans().runner.getSchedule(run, asOfMs);
   const { startAtMs, dinnerAtMs } = schedule;
   return (
