@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { FoodImage } from '../catalog/FoodImage';
 import { useNavigator } from '../core/ScreenContext';
 import { useStore } from '../core/Store';
@@ -20,10 +21,11 @@ export function RecoveryScreen({
   const { closeScreen } = useNavigator();
   const events = useStore(useEventQueue());
   const [nextEvent] = events;
+  const imageWidth = Math.min(200, useSafeAreaFrame().height * 0.3);
   return (
     <Screen>
       <ScrollView contentContainerStyle={[layout.centered, styles.content]}>
-        <FoodImage artId="sausages" appearance="burnt" width={200} />
+        <FoodImage artId="sausages" appearance="burnt" width={imageWidth} />
         <Text role="heading" variant="title" isCentered>
           Something went wrong
         </Text>

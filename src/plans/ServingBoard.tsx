@@ -1,12 +1,11 @@
 import { Image, StyleSheet, View } from 'react-native';
-import boardImage from '../../assets/scene/board.webp';
 import glowImage from '../../assets/scene/glow.webp';
 import { FoodImage } from '../catalog/FoodImage';
+import { BOARD_ASPECT_RATIO, BoardImage } from '../ui/BoardImage';
 import { layout } from '../ui/layout';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import { FoodGrid } from './FoodGrid';
 
-const BOARD_ASPECT_RATIO = 10 / 7;
 const GLOW_SCALE = 2.2;
 /** The share of the board inside its groove. */
 const INNER_FRACTION = 0.86;
@@ -31,7 +30,7 @@ export function ServingBoard({ artIds, maxWidth }: { artIds: string[]; maxWidth:
         style={[styles.layer, scaleBoard(GLOW_SCALE)]}
       />
       <View style={[layout.centered, styles.layer, styles.board, scaleBoard(1)]}>
-        <Image source={boardImage} fadeDuration={0} style={[styles.layer, scaleBoard(1)]} />
+        <BoardImage width={width} />
         <FoodGrid size={scaleBoard(INNER_FRACTION)} foodCount={artIds.length}>
           {(foodWidth) =>
             artIds.map((artId, index) => <FoodImage key={index} artId={artId} width={foodWidth} />)

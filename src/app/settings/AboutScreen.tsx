@@ -2,17 +2,17 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Type from 'lucide-react-native/icons/type';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Image, StyleSheet, View } from 'react-native';
-import boardImage from '../../../assets/scene/board.webp';
+import { StyleSheet, View } from 'react-native';
 import { FoodImage } from '../../catalog/FoodImage';
 import { useNavigator } from '../../core/ScreenContext';
+import { BoardImage } from '../../ui/BoardImage';
 import { layout } from '../../ui/layout';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
 import { ColumnsScreen } from './ColumnsScreen';
-import { FoodSafetySections } from './FoodSafetySections';
 import { LicenseRow } from './LicenseRow';
 import licenses from './licenses.json';
+import { FoodSafetySection, SafeTemperaturesSection } from './safetySections';
 import { SettingsRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 
@@ -20,7 +20,7 @@ function AppTitle() {
   return (
     <View style={layout.centered}>
       <View aria-hidden style={[layout.centered, styles.board]}>
-        <Image source={boardImage} fadeDuration={0} style={layout.decorativeLayer} />
+        <BoardImage width={200} />
         <FoodImage artId="steak" width={140} />
       </View>
       <Text variant="title">Grill Timer</Text>
@@ -78,11 +78,12 @@ export function AboutScreen() {
         <>
           <AppTitle />
           <PrivacySection />
+          <FoodSafetySection />
         </>
       }
       secondColumn={
         <>
-          <FoodSafetySections />
+          <SafeTemperaturesSection />
           <LicenseSection />
         </>
       }

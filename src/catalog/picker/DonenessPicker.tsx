@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   selected: { borderColor: colors.accent },
-  name: { marginTop: 4 },
+  name: { marginTop: 4, marginBottom: 'auto' },
 });

@@ -21,6 +21,7 @@ import {
 } from '../FoodSelection';
 import { FoodList } from './FoodList';
 import { FoodOptions } from './FoodOptions';
+import { SidePanel } from './SidePanel';
 
 interface Props {
   title: string;
@@ -71,6 +72,24 @@ export function FoodPicker({ title, initialSelection, renderOptions, renderActio
 
   const handleSearchFocus = useCallback(() => setIsSearching(true), []);
 
+  const options = food && selection && (
+    <>
+      <FoodOptions
+        food={food}
+        selection={selection}
+        onChange={(changes) => setSelection({ ...selection, ...changes })}
+      >
+        {renderOptions?.(selection)}
+      </FoodOptions>
+      <View style={layout.actionRow}>
+        {renderActions(
+          { ...selection, label: normalizeText(selection.label) },
+          validateLabel(selection.label) === undefined,
+        )}
+      </View>
+    </>
+  );
+
   return (
     <Screen isFullWidth={isTwoColumn}>
       <View style={[layout.fill, isTwoColumn && styles.columns]}>
@@ -85,28 +104,12 @@ export function FoodPicker({ title, initialSelection, renderOptions, renderActio
             onSearchFocus={handleSearchFocus}
           />
         </View>
-        {food && selection && !isSearching && (
+        {isTwoColumn && <SidePanel food={food}>{options}</SidePanel>}
+        {!isTwoColumn && !isSearching && options && (
           <View
-            style={[
-              styles.panel,
-              isTwoColumn
-                ? styles.sidePanel
-                : { marginBottom: -bottomInset, paddingBottom: bottomInset },
-            ]}
+            style={[styles.bottomPanel, { marginBottom: -bottomInset, paddingBottom: bottomInset }]}
           >
-            <FoodOptions
-              food={food}
-              selection={selection}
-              onChange={(changes) => setSelection({ ...selection, ...changes })}
-            >
-              {renderOptions?.(selection)}
-            </FoodOptions>
-            <View style={layout.actionRow}>
-              {renderActions(
-                { ...selection, label: normalizeText(selection.label) },
-                validateLabel(selection.label) === undefined,
-              )}
-            </View>
+            {options}
           </View>
         )}
       </View>
@@ -117,18 +120,11 @@ export function FoodPicker({ title, initialSelection, renderOptions, renderActio
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', justifyContent: 'center' },
   list: { minHeight: 60, maxWidth: sizes.readableWidth, overflow: 'hidden' },
-  panel: {
+  bottomPanel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.large,
     borderTopRightRadius: radii.large,
     backgroundColor: colors.surface,
     boxShadow: '0 -8px 24px rgba(0, 0, 0, 0.7)',
-  },
-  sidePanel: {
-    width: 380,
-    maxHeight: '96%',
-    alignSelf: 'center',
-    marginRight: 8,
-    borderRadius: radii.large,
   },
 });

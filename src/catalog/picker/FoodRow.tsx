@@ -8,6 +8,7 @@ import { layout } from '../../ui/layout';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/typography';
 import { computeCookTime } from '../cookTime';
 import type { Food } from '../Food';
 import { FoodImage } from '../FoodImage';
@@ -24,6 +25,7 @@ interface Props {
 
 export const FoodRow = memo(function FoodRow({ food, isSelected, isLocked, onSelect }: Props) {
   const timePercent = useTimePercent(food);
+  const imageWidth = useIsLargeText() ? 48 : 72;
   const { sideMs } = computeCookTime(food, getDefaultSelection(food), timePercent);
   const details = joinDetails(
     `${formatCountdown(sideMs)} per side`,
@@ -36,10 +38,10 @@ export const FoodRow = memo(function FoodRow({ food, isSelected, isLocked, onSel
       onPress={() => onSelect(food)}
       style={[layout.row, styles.row, isSelected && styles.selected]}
     >
-      <FoodImage artId={food.artId} width={72} style={isLocked && styles.lockedImage} />
+      <FoodImage artId={food.artId} width={imageWidth} style={isLocked && styles.lockedImage} />
       <View style={layout.fill}>
         <Text variant="label">{food.name}</Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" maxScale={1.5} color="textSecondary">
           {details}
         </Text>
       </View>

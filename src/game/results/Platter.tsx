@@ -1,12 +1,11 @@
-import { Image, StyleSheet, View } from 'react-native';
-import boardImage from '../../../assets/scene/board.webp';
+import { StyleSheet, View } from 'react-native';
 import { FoodImage } from '../../catalog/FoodImage';
+import { BOARD_ASPECT_RATIO, BoardImage } from '../../ui/BoardImage';
 import { layout } from '../../ui/layout';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import { useRound } from '../Game';
 import { countOutcomes } from '../round/scoring';
 
-const BOARD_ASPECT_RATIO = 10 / 7;
 const MIN_WIDTH = 100;
 
 /** Sizes and offsets from the centre, as fractions of the board's width. */
@@ -46,10 +45,7 @@ export function Platter() {
     <View aria-hidden onLayout={handleLayout} style={[layout.centered, styles.area]}>
       {width >= MIN_WIDTH && (
         <>
-          <Image
-            source={boardImage}
-            style={[styles.layer, { width, height: width / BOARD_ASPECT_RATIO }]}
-          />
+          <BoardImage width={width} />
           {foods}
         </>
       )}

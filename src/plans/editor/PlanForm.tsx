@@ -2,6 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useCatalog } from '../../catalog/Catalog';
 import { useCore } from '../../core/Core';
 import { useNavigator } from '../../core/ScreenContext';
 import { useStore } from '../../core/Store';
@@ -15,6 +17,7 @@ import { MAX_STEP_COUNT, MODE_NAMES, type Plan, planModeSchema } from '../Plan';
 import { usePlans } from '../Plans';
 import { computeDurationMs } from '../schedule/computeSchedule';
 import { useEatAtMs } from '../schedule/useEatAtMs';
+import { ServingBoard } from '../ServingBoard';
 import { hasErrors, validatePlan } from '../validatePlan';
 import type { SaveResult } from './PlanEditor';
 import { PlanTimes } from './PlanTimes';
@@ -22,10 +25,12 @@ import { SetTimeButton } from './SetTimeButton';
 import { StepList } from './StepList';
 import { useHasAddedStep } from './useHasAddedStep';
 
+const MIN_BOARD_SCREEN_HEIGHT = 700;
 const MODE_OPTIONS = planModeSchema.options.map((value) => ({ value, label: MODE_NAMES[value] }));
 
 export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () => void }) {
   const { clock, device } = useCore();
+  const catalog = useCatalog();
   const { editor, stepResolver } = usePlans();
   const { openScreen, closeScreen } = useNavigator();
   const isTwoColumn = useIsTwoColumn();
@@ -35,6 +40,7 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
   const steps = useStore(stepResolver)(draft.steps);
   const durationMs = computeDurationMs(draft.mode, steps);
   const eatAtMs = useEatAtMs(draft);
+  const hasBoard = useSafeAreaFrame().height >= MIN_BOARD_SCREEN_HEIGHT && steps.length > 0;
   // After the first attempt to save, the messages follow each edit.
   const errors = saveResult === null ? {} : validatePlan(draft, steps, clock.getWallMs());
 
@@ -94,9 +100,21 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
   );
 
   return (
-    <>
-      <View style={styles.columns}>
-        {isTwoColumn && <ScrollView {...scrollProps}>{fields}</ScrollView>}
+    <View style={styles.columns}>
+      {isTwoColumn && (
+        <ScrollView {...scrollProps}>
+          {fields}
+          {hasBoard && (
+            <View style={styles.board}>
+              <ServingBoard
+                artIds={steps.map(({ foodId }) => catalog.getFood(foodId).artId)}
+                maxWidth={340}
+              />
+            </View>
+          )}
+        </ScrollView>
+      )}
+      <View style={layout.fill}>
         <Animated.ScrollView ref={scrollRef} onContentSizeChange={revealAddedStep} {...scrollProps}>
           {!isTwoColumn && fields}
           <StepList
@@ -107,30 +125,31 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
             scrollRef={scrollRef}
           />
         </Animated.ScrollView>
-      </View>
-      <View style={[layout.actionRow, styles.actions]}>
-        {saveResult?.type === 'write_failed' && (
-          <FieldError message="The plan couldn’t be saved. Free some storage and try again." />
-        )}
-        <View style={layout.row}>
-          <Button
-            label="Add step"
-            variant="secondary"
-            icon={Plus}
-            isDisabled={steps.length >= MAX_STEP_COUNT}
-            onPress={addStep}
-            style={styles.button}
-          />
-          <Button label="Save" onPress={saveDraft} style={styles.button} />
+        <View style={[layout.actionRow, styles.actions]}>
+          {saveResult?.type === 'write_failed' && (
+            <FieldError message="The plan couldn’t be saved. Free some storage and try again." />
+          )}
+          <View style={layout.row}>
+            <Button
+              label="Add step"
+              variant="secondary"
+              icon={Plus}
+              isDisabled={steps.length >= MAX_STEP_COUNT}
+              onPress={addStep}
+              style={styles.button}
+            />
+            <Button label="Save" onPress={saveDraft} style={styles.button} />
+          </View>
         </View>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   content: { gap: 12, paddingHorizontal: 16, paddingBottom: 4 },
+  board: { height: 380, justifyContent: 'center' },
   actions: { flexDirection: 'column' },
   button: { flexGrow: 1, minWidth: '38%' },
 });

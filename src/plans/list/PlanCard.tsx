@@ -101,6 +101,7 @@ export function PlanCard({ plan }: { plan: Plan }) {
 const styles = StyleSheet.create({
   card: {
     gap: 4,
+    marginHorizontal: 6,
     marginBottom: 12,
     paddingVertical: 12,
     borderWidth: 1.5,

@@ -10,6 +10,7 @@ import { ListCell } from '../../ui/ListCell';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
+import { useIsTwoColumn } from '../../ui/useIsTwoColumn';
 import { usePlans } from '../Plans';
 import { ServingBoard } from '../ServingBoard';
 import { PlanCard } from './PlanCard';
@@ -38,18 +39,30 @@ export function PlansScreen() {
   const plans = useStore(loadedPlans);
   const isEmpty = useStore(planCount) === 0;
 
+  const isTwoColumn = useIsTwoColumn();
+  const columnCount = isTwoColumn ? 2 : 1;
+  const newPlanButton = {
+    label: 'New plan',
+    icon: Plus,
+    onPress: () => openScreen('planEditor', {}),
+  };
   useLayoutEffect(loadNextPage, [loadNextPage]);
 
   return (
-    <Screen>
-      <ScreenHeader title="Cook plans" />
+    <Screen isFullWidth={isTwoColumn}>
+      <ScreenHeader title="Cook plans">
+        {isTwoColumn && <Button {...newPlanButton} isCompact />}
+      </ScreenHeader>
       {isEmpty ? (
         <EmptyPlans />
       ) : (
         <FlashList
+          // The list can reuse outdated row layouts after numColumns changes.
+          key={columnCount}
           CellRendererComponent={ListCell}
           testID="plan-list"
           data={plans}
+          numColumns={columnCount}
           renderItem={({ item }) => <PlanCard plan={item} />}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
@@ -58,20 +71,17 @@ export function PlansScreen() {
           contentContainerStyle={styles.list}
         />
       )}
-      <View style={layout.actionRow}>
-        <Button
-          label="New plan"
-          icon={Plus}
-          onPress={() => openScreen('planEditor', {})}
-          style={layout.fill}
-        />
-      </View>
+      {!isTwoColumn && (
+        <View style={layout.actionRow}>
+          <Button {...newPlanButton} style={layout.fill} />
+        </View>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: 16 },
-  empty: { gap: 20, paddingHorizontal: 32 },
+  list: { paddingHorizontal: 10 },
+  empty: { gap: 20, paddingHorizontal: 32, paddingBottom: 12 },
   emptyText: { gap: 4 },
 });

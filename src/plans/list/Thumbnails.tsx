@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCatalog } from '../../catalog/Catalog';
 import { FoodImage } from '../../catalog/FoodImage';
 import { Text } from '../../ui/Text';
 import { sizes } from '../../ui/theme';
+import { useIsTwoColumn } from '../../ui/useIsTwoColumn';
 import type { PlanStep } from '../Plan';
 
 const THUMBNAIL_WIDTH = 62;
@@ -13,8 +14,12 @@ const HORIZONTAL_INSET = 68;
 /** As many of the steps' foods as fit in one row, then a count of the others. */
 export function Thumbnails({ steps }: { steps: PlanStep[] }) {
   const catalog = useCatalog();
-  const rowWidth = Math.min(useSafeAreaFrame().width, sizes.readableWidth) - HORIZONTAL_INSET;
-  const capacity = Math.floor(rowWidth / THUMBNAIL_WIDTH);
+  const { width } = useSafeAreaFrame();
+  const { left, right } = useSafeAreaInsets();
+  const columnWidth = useIsTwoColumn()
+    ? (width - left - right) / 2
+    : Math.min(width, sizes.readableWidth);
+  const capacity = Math.floor((columnWidth - HORIZONTAL_INSET) / THUMBNAIL_WIDTH);
   const shownSteps = steps.length > capacity ? steps.slice(0, capacity - 1) : steps;
   const hiddenCount = steps.length - shownSteps.length;
   return (

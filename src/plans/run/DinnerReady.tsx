@@ -39,7 +39,7 @@ export function DinnerReady({ run, onDone }: { run: PlanRun; onDone: () => void 
           <ScrollView
             tabIndex={0}
             alwaysBounceVertical={false}
-            style={isTwoColumn && styles.compactText}
+            style={isTwoColumn && layout.contentSized}
             contentContainerStyle={styles.text}
           >
             <Text variant="label" maxScale={1.3} color="accent" isCentered>
@@ -80,7 +80,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, maxWidth: 500, justifyContent: 'center' },
   board: { flex: 4, minHeight: 180, justifyContent: 'flex-end', padding: 16 },
   summary: { flexGrow: 1, flexShrink: 1 },
-  compactText: { flexGrow: 0 },
   text: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
   actions: { flexDirection: 'column' },
 });

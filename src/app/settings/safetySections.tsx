@@ -47,28 +47,31 @@ function SafeTemperatureRow({ safetyClass, artId, note }: SafetyExample) {
   );
 }
 
-export function FoodSafetySections() {
+export function FoodSafetySection() {
   return (
-    <>
-      <SettingsSection title="Food safety">
-        <SettingsRow
-          icon={Thermometer}
-          iconColor="flipDue"
-          label="Temperatures are estimates"
-          description="They come from the time on the grill, not from a probe. Every grill is different, so check meat and fish with a food thermometer."
-        />
-        <SettingsRow
-          icon={BookOpen}
-          label="Sources"
-          description="Safe temperatures: USDA Food Safety and Inspection Service, FoodSafety.gov and the CDC. Grilling times: published charts from Weber, Char-Broil, the National Pork Board and others."
-        />
-      </SettingsSection>
-      <SettingsSection title="Safe minimum inside">
-        {SAFETY_EXAMPLES.map((example) => (
-          <SafeTemperatureRow key={example.safetyClass} {...example} />
-        ))}
-      </SettingsSection>
-    </>
+    <SettingsSection title="Food safety">
+      <SettingsRow
+        icon={Thermometer}
+        iconColor="flipDue"
+        label="Temperatures are estimates"
+        description="They come from the time on the grill, not from a probe. Every grill is different, so check meat and fish with a food thermometer."
+      />
+      <SettingsRow
+        icon={BookOpen}
+        label="Sources"
+        description="Safe temperatures: USDA Food Safety and Inspection Service, FoodSafety.gov and the CDC. Grilling times: published charts from Weber, Char-Broil, the National Pork Board and others."
+      />
+    </SettingsSection>
+  );
+}
+
+export function SafeTemperaturesSection() {
+  return (
+    <SettingsSection title="Safe minimum inside">
+      {SAFETY_EXAMPLES.map((example) => (
+        <SafeTemperatureRow key={example.safetyClass} {...example} />
+      ))}
+    </SettingsSection>
   );
 }
 
