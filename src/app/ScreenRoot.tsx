@@ -1,5 +1,4 @@
 import { type ComponentType, memo, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useCore } from '../core/Core';
 import type { Navigator, RouteName } from '../core/Navigator';
@@ -11,14 +10,14 @@ import {
   useNavigator,
 } from '../core/ScreenContext';
 import { createStore, useStoreSelector } from '../core/Store';
-import { AlarmBanner } from '../grill/events/AlarmBanner';
 import { TentPostureListener } from '../posture/TentPostureListener';
+import { useFoldLayout } from '../posture/useFoldLayout';
 import { DialogHost } from '../ui/DialogHost';
 import { layout } from '../ui/layout';
-import { ToastHost } from '../ui/ToastHost';
-import { useSafeAreaPadding } from '../ui/useSafeAreaPadding';
+import { LowerPaneTopContext } from '../ui/LowerPaneTopContext';
 import type { Services } from './createServices';
 import { ErrorBoundary } from './ErrorBoundary';
+import { Overlays } from './Overlays';
 import { SCREENS } from './screens';
 import { ServicesProvider } from './ServicesProvider';
 
@@ -30,6 +29,7 @@ interface Route {
 // Memoized, so that a change of focus renders only the components that read it.
 const ScreenContent = memo(function ScreenContent({ routeName, params }: Route) {
   const { logError } = useCore();
+  const lowerPaneTop = useFoldLayout()?.lowerPaneTop ?? 0;
   // Navigator.openScreen has checked params against routeName.
   const Component = SCREENS[routeName].Component as ComponentType<object>;
   return (
@@ -37,9 +37,11 @@ const ScreenContent = memo(function ScreenContent({ routeName, params }: Route) 
       isClosable={SCREENS[routeName].presentation !== 'tab'}
       onError={(error) => logError(`Rendering ${routeName} failed`, error)}
     >
-      <DialogHost>
-        <Component {...params} />
-      </DialogHost>
+      <LowerPaneTopContext value={lowerPaneTop}>
+        <DialogHost>
+          <Component {...params} />
+        </DialogHost>
+      </LowerPaneTopContext>
     </ErrorBoundary>
   );
 });
@@ -49,22 +51,6 @@ function BackToHome() {
   const { openScreen } = useNavigator();
   useBackHandler(() => openScreen('home', {}));
   return null;
-}
-
-function Overlays({ routeName }: Pick<Route, 'routeName'>) {
-  const safeAreaPadding = useSafeAreaPadding();
-  const isLandscape = SCREENS[routeName].presentation === 'landscape';
-  return (
-    <View style={[StyleSheet.absoluteFill, styles.overlays, safeAreaPadding]}>
-      <View style={!isLandscape && styles.headerArea}>
-        {!SCREENS[routeName].showsEvents && <AlarmBanner />}
-      </View>
-      <View style={[styles.toastArea, isLandscape && styles.besideTitle]}>
-        <ToastHost />
-      </View>
-      {routeName !== 'distance' && <TentPostureListener />}
-    </View>
-  );
 }
 
 interface Props extends Route {
@@ -100,6 +86,7 @@ export function ScreenRoot({
               {SCREENS[routeName].presentation === 'tab' && routeName !== 'home' && <BackToHome />}
               <ScreenContent routeName={routeName} params={params} />
               {isFocused && <Overlays routeName={routeName} />}
+              {isFocused && routeName !== 'distance' && <TentPostureListener />}
             </IsFocusedContext>
           </VisibilityContext>
         </NavigatorContext>
@@ -107,11 +94,3 @@ export function ScreenRoot({
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({
-  /** Keeps a toast below the screen's header. */
-  headerArea: { minHeight: 52, pointerEvents: 'box-none' },
-  toastArea: { pointerEvents: 'box-none' },
-  besideTitle: { alignSelf: 'flex-end', marginRight: 44 },
-  overlays: { gap: 8, marginTop: 6, pointerEvents: 'box-none' },
-});

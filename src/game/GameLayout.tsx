@@ -1,18 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Hinge } from '../posture/Hinge';
+import { GrateScreen } from '../posture/GrateScreen';
 import { Lid } from '../posture/Lid';
-import { useFoldLayout } from '../posture/useFoldLayout';
-import { Screen } from '../ui/Screen';
-import { sidebarStyle, useHasSidebar } from '../ui/sidebar';
+import { useLayoutKind } from '../posture/useLayoutKind';
+import { sidebarStyle } from '../ui/sidebar';
 import { useRound } from './Game';
-
-export function useGameLayoutKind(): 'stacked' | 'sidebar' | 'folded' {
-  const isFolded = useFoldLayout() !== null;
-  const hasSidebar = useHasSidebar();
-  if (isFolded) return 'folded';
-  return hasSidebar ? 'sidebar' : 'stacked';
-}
 
 function GameLid({ children }: { children: ReactNode }) {
   const itemCount = useRound(({ items }) => items.length);
@@ -31,42 +23,28 @@ interface Props {
   footer?: ReactNode;
 }
 
-/** The spacing matches Home's, so that the mode toggle stays in position. */
 export function GameLayout({ header, grate, footer }: Props) {
-  const foldLayout = useFoldLayout();
-  const layoutKind = useGameLayoutKind();
+  const layoutKind = useLayoutKind();
   const hasSidebar = layoutKind === 'sidebar';
+
   return (
-    <Screen isFullWidth>
-      {foldLayout && (
-        <>
-          <View style={[styles.upperPane, { height: foldLayout.upperHeight }]}>
-            <GameLid>{header}</GameLid>
-          </View>
-          <Hinge height={foldLayout.hingeHeight} />
-        </>
-      )}
-      <View style={[styles.mainPane, styles[layoutKind]]}>
+    <GrateScreen lid={<GameLid>{header}</GameLid>}>
+      <View style={styles.grateColumn}>
         {layoutKind === 'stacked' && header}
         {grate}
-        {hasSidebar ? (
-          <View style={sidebarStyle}>
-            {header}
-            {footer}
-          </View>
-        ) : (
-          footer
-        )}
+        {!hasSidebar && footer}
       </View>
-    </Screen>
+      {hasSidebar && (
+        <View style={sidebarStyle}>
+          {header}
+          {footer}
+        </View>
+      )}
+    </GrateScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  upperPane: { paddingHorizontal: 8 },
   lidContent: { flex: 1, justifyContent: 'space-evenly', padding: 16, paddingTop: 20 },
-  mainPane: { flex: 1, gap: 8, padding: 8 },
-  stacked: { flexDirection: 'column' },
-  sidebar: { flexDirection: 'row' },
-  folded: { paddingTop: 0 },
+  grateColumn: { flex: 1, gap: 8 },
 });

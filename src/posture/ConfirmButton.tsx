@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { EVENT_APPEARANCES } from '../grill/events/eventAppearances';
+import type { EventBatch } from '../grill/events/EventBatch';
 import { useEventQueue } from '../grill/events/EventQueue';
 import { layout } from '../ui/layout';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { colors, radii } from '../ui/theme';
-import type { EventBatch } from './groupEvents';
 
 interface Props {
   batch: EventBatch;
@@ -27,7 +27,7 @@ export function ConfirmButton({ batch, height, isInverse = false }: Props) {
       <Text
         variant="label"
         size={height * 0.36}
-        maxScale={1}
+        maxScale={1.3}
         color={isInverse ? color : 'textOnAccent'}
       >
         {confirmLabel}

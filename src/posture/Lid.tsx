@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import glowImage from '../../assets/scene/glow.webp';
 import lidImage from '../../assets/scene/lid.webp';
@@ -61,13 +61,12 @@ interface Props {
   /** The number of items that are cooking; the firelight and the smoke grow with it. */
   itemCount: number;
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The inside of the open lid. It fills its parent. */
-export function Lid({ itemCount, children, style }: Props) {
+export function Lid({ itemCount, children }: Props) {
   return (
-    <View testID="lid" style={[styles.rim, style]}>
+    <View testID="lid" style={styles.rim}>
       <View style={styles.interior}>
         <Enamel itemCount={itemCount} />
       </View>

@@ -7,12 +7,12 @@ import {
   formatEventTitle,
   joinHints,
 } from '../grill/events/eventAppearances';
+import { groupEvents } from '../grill/events/EventBatch';
 import { useEventQueue } from '../grill/events/EventQueue';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { TickingString } from '../ui/TickingString';
 import { useLayoutSize } from '../ui/useLayoutSize';
-import { groupEvents } from './groupEvents';
 import { LidNextEvent } from './LidNextEvent';
 import { Thermometer } from './thermometer/Thermometer';
 

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { isActionable } from '../grill/events/CookEvent';
 import {
   EVENT_APPEARANCES,
   formatEventTime,
@@ -7,14 +8,14 @@ import {
   joinHints,
   joinSubjects,
 } from '../grill/events/eventAppearances';
-import { isActionable } from '../grill/events/EventQueue';
+import type { EventBatch } from '../grill/events/EventBatch';
+import { layout } from '../ui/layout';
 import { pulse, useShouldAnimate } from '../ui/motion';
 import { Text } from '../ui/Text';
 import { sizes } from '../ui/theme';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import { ConfirmButton } from './ConfirmButton';
 import { fitTitleSize } from './fitTitleSize';
-import type { EventBatch } from './groupEvents';
 import { Headline } from './Headline';
 
 const MIN_TITLE_SIZE = 20;
@@ -33,7 +34,7 @@ export function LidNextEvent({ batch }: { batch: EventBatch }) {
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}
-        style={styles.summary}
+        style={layout.contentSized}
         contentContainerStyle={styles.summaryContent}
       >
         <Text
@@ -70,6 +71,5 @@ export function LidNextEvent({ batch }: { batch: EventBatch }) {
 
 const styles = StyleSheet.create({
   event: { flexShrink: 1, gap: 4 },
-  summary: { flexGrow: 0 },
   summaryContent: { alignItems: 'center', gap: 8, paddingBottom: 8, overflow: 'hidden' },
 });

@@ -24,7 +24,7 @@ export function formatDegrees(celsius: number, units: Units): string {
 
 /** "74 °C". */
 export function formatTemperature(celsius: number, units: Units): string {
-  return `${convertTemperature(celsius, units)} °${units}`;
+  return `${convertTemperature(celsius, units)}\u00a0°${units}`;
 }
 
 /** "2.5 cm" to the nearest half centimetre, or "1½ in" to the nearest quarter inch. */

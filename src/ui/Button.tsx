@@ -18,17 +18,20 @@ const VARIANTS = {
 
 export type ButtonVariant = keyof typeof VARIANTS;
 
-interface Props {
-  label: string;
-  onPress: () => void;
+export interface ButtonAppearance {
   variant?: ButtonVariant;
-  icon?: LucideIcon;
   /** A 44 pt pill instead of a 56 pt button. */
   isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface Props extends ButtonAppearance {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
   isDisabled?: boolean;
   isLoading?: boolean;
   accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Button({

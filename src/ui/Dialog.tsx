@@ -1,15 +1,22 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useBackHandler } from '../core/ScreenContext';
 import { Backdrop } from './Backdrop';
 import { Button, type ButtonVariant } from './Button';
 import { layout } from './layout';
+import { LowerPaneTopContext } from './LowerPaneTopContext';
 import { fadeIn } from './motion';
 import { Text } from './Text';
 import { colors, radii } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 import { useSafeAreaPadding } from './useSafeAreaPadding';
+
+/** Below this height, a wide dialog has two columns of buttons. */
+const MIN_ONE_COLUMN_HEIGHT = 440;
+const TWO_COLUMN_WIDTH = 500;
 
 export interface DialogContent {
   title: string;
@@ -22,17 +29,23 @@ export interface DialogContent {
 export function Dialog({ content, onClose }: { content: DialogContent; onClose: () => void }) {
   const { title, message, actions, cancelLabel = 'Cancel' } = content;
   const safeAreaPadding = useSafeAreaPadding(20);
+  const lowerPaneTop = useContext(LowerPaneTopContext);
+  const { width, height } = useSafeAreaFrame();
+  const isTwoColumn = width > TWO_COLUMN_WIDTH && height - lowerPaneTop < MIN_ONE_COLUMN_HEIGHT;
+  const paddingTop = Math.max(safeAreaPadding.paddingTop, lowerPaneTop);
   useBackHandler(onClose);
   useAnnouncement(title);
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, layout.centered, safeAreaPadding, fadeIn]}>
+    <Animated.View
+      style={[StyleSheet.absoluteFill, layout.centered, safeAreaPadding, { paddingTop }, fadeIn]}
+    >
       <Backdrop onPress={onClose} />
       <View
         role="alertdialog"
         collapsable={false}
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={styles.dialog}
+        style={[styles.dialog, isTwoColumn && styles.wideDialog]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.text}>
@@ -41,17 +54,25 @@ export function Dialog({ content, onClose }: { content: DialogContent; onClose: 
             </Text>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
           </View>
-          {actions.map(({ onPress, ...buttonProps }) => (
+          <View style={[styles.buttons, isTwoColumn && styles.buttonGrid]}>
+            {actions.map(({ onPress, ...buttonProps }) => (
+              <Button
+                key={buttonProps.label}
+                {...buttonProps}
+                style={isTwoColumn && styles.gridButton}
+                onPress={() => {
+                  onClose();
+                  onPress();
+                }}
+              />
+            ))}
             <Button
-              key={buttonProps.label}
-              {...buttonProps}
-              onPress={() => {
-                onClose();
-                onPress();
-              }}
+              label={cancelLabel}
+              variant="secondary"
+              onPress={onClose}
+              style={isTwoColumn && styles.gridButton}
             />
-          ))}
-          <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+          </View>
         </ScrollView>
       </View>
     </Animated.View>
@@ -68,6 +89,10 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wideDialog: { maxWidth: TWO_COLUMN_WIDTH },
+  buttons: { gap: 8 },
+  buttonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
+  gridButton: { flexGrow: 1, flexBasis: '40%' },
   content: { padding: 20, gap: 8 },
   text: { gap: 8, marginBottom: 12 },
 });

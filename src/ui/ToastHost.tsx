@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useCore } from '../core/Core';
 import { useStore } from '../core/Store';
@@ -12,7 +12,7 @@ import { colors, radii } from './theme';
 const TOAST_DURATION_MS = 5000;
 
 /** Shows the current toast, and clears it after a few seconds. */
-export function ToastHost() {
+export function ToastHost({ style }: { style?: StyleProp<ViewStyle> }) {
   const core = useCore();
   const toast = useStore(core.toast);
 
@@ -24,7 +24,7 @@ export function ToastHost() {
 
   if (toast === null) return null;
   return (
-    <Animated.View style={[layout.row, styles.toast, fadeIn]}>
+    <Animated.View style={[layout.row, styles.toast, style, fadeIn]}>
       <View style={styles.message}>
         <Text role="status" variant="smallLabel" size={15} maxScale={1.5} color="textOnAccent">
           {toast.message}
@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     alignSelf: 'center',
     gap: 0,
-    marginHorizontal: 24,
+    marginTop: 6,
+    marginHorizontal: 12,
     padding: 2,
     borderRadius: radii.large,
     backgroundColor: colors.textPrimary,

@@ -56,7 +56,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(app.alarmSystem.pending.get()).toContainEqual(
       expect.objectContaining({
         title: 'Chicken breast is ready',
-        body: "Check it's 74 °C inside.",
+        body: "Check it's 74\u00a0°C inside.",
       }),
     );
   });

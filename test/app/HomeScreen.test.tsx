@@ -105,3 +105,13 @@ describe('the silent mode offer on iOS', () => {
     expect(screen.queryByText('Ring in silent mode too?')).toBeNull();
   });
 });
+
+it('extends every item of the next-action bar with +1 min', async () => {
+  await renderHome({ foodIds: ['steak', 'zucchini'] });
+  await act(() => app.advanceSeconds(245));
+  await pressButton(app, '+1 min for Steak and Zucchini');
+  expect(app.services.grill.items.get()).toMatchObject([
+    { state: 'cooking' },
+    { state: 'cooking' },
+  ]);
+});

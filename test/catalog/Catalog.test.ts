@@ -45,9 +45,9 @@ describe('cook time', () => {
 
 describe('food safety', () => {
   it.each([
-    ['chicken_breast', 'C', "Check it's 74 °C inside"],
-    ['chicken_breast', 'F', "Check it's 165 °F inside"],
-    ['burger', 'C', "Check it's 71 °C inside"],
+    ['chicken_breast', 'C', "Check it's 74\u00a0°C inside"],
+    ['chicken_breast', 'F', "Check it's 165\u00a0°F inside"],
+    ['burger', 'C', "Check it's 71\u00a0°C inside"],
   ])('names the temperature of %s in °%s', (foodId, units, expected) => {
     expect(getReadyCheck(catalog.getFood(foodId), 'done', units)).toBe(expected);
   });
@@ -57,7 +57,7 @@ describe('food safety', () => {
   });
 
   it.each([
-    ['medium', 'Below the USDA minimum of 63 °C'],
+    ['medium', 'Below the USDA minimum of 63\u00a0°C'],
     ['well_done', null],
   ])('gives a %s steak the warning %s', (doneness, expected) => {
     expect(getDonenessWarning(catalog.getFood('steak'), doneness, 'C')).toBe(expected);
@@ -105,7 +105,9 @@ describe('a custom food', () => {
   beforeEach(() => catalog.customFoods.putRow(DUCK));
 
   it('takes its safe temperature from its safety class', () => {
-    expect(getReadyCheck(catalog.getFood('duck'), 'done', 'C')).toBe("Check it's 74 °C inside");
+    expect(getReadyCheck(catalog.getFood('duck'), 'done', 'C')).toBe(
+      "Check it's 74\u00a0°C inside",
+    );
   });
 
   it.each([{ isDeleted: true }, { secondsPerSide: 60 }])(

@@ -1,7 +1,7 @@
+import { canFoodOverflow, getCardScale } from '../../src/grill/grate/cardOverlap';
 import {
   computeSlotGrid,
   findFreeSlotIndex,
-  getCardScale,
   getSlotFrame,
   SLOT_COUNT,
 } from '../../src/grill/grate/slots';
@@ -28,6 +28,16 @@ describe.each([
 
   it('does not enlarge cards in adjacent slots', () => {
     expect(getCardScale(grid, [{ slotIndex: 4 }, { slotIndex: 5 }])).toBe(1);
+  });
+
+  it('lets the food of the only card overflow', () => {
+    const cards = fillSlots(1);
+    expect(canFoodOverflow(grid, cards[0], cards, 1.5)).toBe(true);
+  });
+
+  it('does not let food overflow onto an enlarged card above it', () => {
+    const cards = fillSlots(3);
+    expect(canFoodOverflow(grid, cards[2], cards, 1.5)).toBe(false);
   });
 
   it('contains the enlarged frame of every slot', () => {

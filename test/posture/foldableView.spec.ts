@@ -50,9 +50,9 @@ test('the thermometer follows the hottest item', async ({ app }) => {
   await app.startFoods(['chicken_breast']);
   await app.skipSeconds(60);
   await app.startFoods(['steak']);
-  await expect(getThermometer(app)).toHaveAccessibleName(/Chicken breast, estimated 10 °C/);
+  await expect(getThermometer(app)).toHaveAccessibleName(/Chicken breast, estimated 10\u00a0°C/);
   await app.skipSeconds(393);
-  await expect(getThermometer(app)).toHaveAccessibleName(/Steak, estimated 50 °C/);
+  await expect(getThermometer(app)).toHaveAccessibleName(/Steak, estimated 50\u00a0°C/);
 });
 
 test('the thermometer uses the chosen units', async ({ app }) => {
@@ -61,4 +61,24 @@ test('the thermometer uses the chosen units', async ({ app }) => {
   await app.skipSeconds(393);
   await app.tapButton('°C, switch to °F');
   await expect(getThermometer(app)).toContainText('122°');
+});
+
+test.describe('on a wide foldable', () => {
+  const HINGE_Y = 420;
+
+  test.beforeEach(async ({ app }) => {
+    await app.page.setViewportSize({ width: 673, height: 2 * HINGE_Y });
+    await app.openApp({ posture: 'l_shape' });
+    await app.startFoods(['steak']);
+    await app.cards.click();
+  });
+
+  test('the Item Sheet is below the hinge', async ({ app }) => {
+    expect((await app.getButton('Close').boundingBox()).y).toBeGreaterThan(HINGE_Y);
+  });
+
+  test('a dialog is below the hinge', async ({ app }) => {
+    await app.tapButton('Remove');
+    expect((await app.screen.getByRole('alertdialog').boundingBox()).y).toBeGreaterThan(HINGE_Y);
+  });
 });

@@ -21,11 +21,21 @@ const buildReading = (y, height) =>
   buildFoldReading(90, { bounds: { x: 0, y, width: 600, height } });
 
 test('the panes split at the reported bounds, below the top inset', async () => {
-  expect(await getFoldLayout(buildReading(380, 40))).toEqual({ upperHeight: 350, hingeHeight: 40 });
+  expect(await getFoldLayout(buildReading(380, 40))).toEqual({
+    upperHeight: 350,
+    hingeHeight: 40,
+    lowerPaneTop: 420,
+    isWide: true,
+  });
 });
 
 test('a fold without height gets a gap centred on it', async () => {
-  expect(await getFoldLayout(buildReading(400, 0))).toEqual({ upperHeight: 358, hingeHeight: 24 });
+  expect(await getFoldLayout(buildReading(400, 0))).toEqual({
+    upperHeight: 358,
+    hingeHeight: 24,
+    lowerPaneTop: 412,
+    isWide: true,
+  });
 });
 
 test('a window that ends just past the hinge has one pane', async () => {

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useStoreSelector } from '../../core/Store';
 import { useGrill } from '../../grill/Grill';
-import { AddFoodButton } from '../../grill/home/AddFoodButton';
 import { GrillStrip } from '../../grill/home/GrillStrip';
+import { StripWithAddButton } from '../../grill/home/StripWithAddButton';
 import { isRunning } from '../../grill/timer/ItemTimer';
 import { Lid } from '../../posture/Lid';
 import { LidDisplay } from '../../posture/LidDisplay';
 import { SteelBar } from '../../posture/SteelBar';
-import { layout } from '../../ui/layout';
 import { HomeHeader } from './HomeHeader';
 
 /** The Foldable View's upper pane. Unless `isWide`, it also holds the side shelf's buttons. */
@@ -21,16 +20,7 @@ export function HomeLid({ isWide }: { isWide: boolean }) {
         </View>
         <HomeHeader />
         <LidDisplay isWide={isWide} />
-        {isWide ? (
-          <GrillStrip hasQuickStart={false} />
-        ) : (
-          <View style={layout.row}>
-            <View style={layout.fill}>
-              <GrillStrip hasQuickStart />
-            </View>
-            <AddFoodButton />
-          </View>
-        )}
+        {isWide ? <GrillStrip hasQuickStart={false} /> : <StripWithAddButton />}
       </View>
     </Lid>
   );

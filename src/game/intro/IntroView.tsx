@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useNavigator } from '../../core/ScreenContext';
 import { Grate } from '../../grill/grate/Grate';
+import { useLayoutKind } from '../../posture/useLayoutKind';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { formatScore } from '../formatScore';
 import { useGame } from '../Game';
-import { GameLayout, useGameLayoutKind } from '../GameLayout';
+import { GameLayout } from '../GameLayout';
 import { ModeToggle } from '../ModeToggle';
 import { TrophyBadge } from '../TrophyBadge';
 import { RulesCard } from './RulesCard';
@@ -18,7 +19,7 @@ const DECORATIVE_ITEM_COUNT = 4;
 export function IntroView() {
   const { closeScreen } = useNavigator();
   const bestScore = useGame().getBestScore();
-  const layoutKind = useGameLayoutKind();
+  const layoutKind = useLayoutKind();
 
   const header = (
     <View style={[layout.row, styles.header]}>

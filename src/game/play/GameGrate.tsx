@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { canFoodOverflow } from '../../grill/grate/cardOverlap';
 import { Grate } from '../../grill/grate/Grate';
-import { computeSlotGrid, getSlotFrame, isSlotAboveFree } from '../../grill/grate/slots';
+import { computeSlotGrid, getSlotFrame } from '../../grill/grate/slots';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { colors } from '../../ui/theme';
@@ -38,7 +39,7 @@ function GrateContent({ items, size }: { items: GameItem[]; size: Size }) {
             key={item.id}
             item={item}
             grid={grid}
-            isSlotAboveFree={isSlotAboveFree(grid, item.slotIndex, items)}
+            canFoodOverflow={canFoodOverflow(grid, item, items)}
             isDisabled={isPaused}
           />
         ))}

@@ -47,14 +47,14 @@ const GameFood = memo(function GameFood({ item, width }: { item: GameItem; width
 interface Props {
   item: GameItem;
   grid: SlotGrid;
-  isSlotAboveFree: boolean;
+  canFoodOverflow: boolean;
   isDisabled: boolean;
 }
 
 export const GameItemCard = memo(function GameItemCard({
   item,
   grid,
-  isSlotAboveFree,
+  canFoodOverflow,
   isDisabled,
 }: Props) {
   const { sendEvent } = useGame();
@@ -71,7 +71,7 @@ export const GameItemCard = memo(function GameItemCard({
       disabled={isDisabled}
       onPress={() => sendEvent({ type: 'TAP_ITEM', itemId: item.id })}
       frame={getSlotFrame(grid, item.slotIndex)}
-      isSlotAboveFree={isSlotAboveFree}
+      canFoodOverflow={canFoodOverflow}
       renderFood={(width) => <GameFood item={item} width={width} />}
       name={item.food.name}
       headline={prompt?.headline ?? countdown}

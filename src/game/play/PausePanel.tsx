@@ -1,8 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useAlarms } from '../../alarms/Alarms';
-import { useStoreSelector } from '../../core/Store';
+import { useIsRinging } from '../../alarms/useIsRinging';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { fadeIn } from '../../ui/motion';
@@ -13,7 +12,7 @@ import { useGame } from '../Game';
 /** Covers the grate while the round is paused. */
 export function PausePanel() {
   const { sendEvent } = useGame();
-  const isAlarmRinging = useStoreSelector(useAlarms().ringingAlarms, ({ length }) => length > 0);
+  const isAlarmRinging = useIsRinging();
   return (
     <Animated.View style={[StyleSheet.absoluteFill, layout.centered, styles.backdrop, fadeIn]}>
       <View style={[layout.card, styles.panel]}>

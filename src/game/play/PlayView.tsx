@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { GameLayout, useGameLayoutKind } from '../GameLayout';
+import { useLayoutKind } from '../../posture/useLayoutKind';
+import { GameLayout } from '../GameLayout';
 import { ScoreBreakdown } from '../ScoreBreakdown';
 import { AnimatedRoundTimeProvider } from './AnimatedRoundTime';
 import { GameGrate } from './GameGrate';
@@ -17,7 +18,7 @@ const MAX_BELL_HEIGHT = 160;
 
 /** The round, playing or paused. */
 export function PlayView() {
-  const layoutKind = useGameLayoutKind();
+  const layoutKind = useLayoutKind();
   const { height } = useSafeAreaFrame();
   const bellHeight = Math.min(height * BELL_FRACTIONS[layoutKind], MAX_BELL_HEIGHT);
   return (

@@ -38,5 +38,5 @@ export function AlarmBanner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: 8, boxShadow: '0 6px 24px rgba(0, 0, 0, 0.8)' },
+  banner: { marginTop: 6, marginHorizontal: 8, boxShadow: '0 6px 24px rgba(0, 0, 0, 0.8)' },
 });

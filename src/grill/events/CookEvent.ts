@@ -35,3 +35,8 @@ export interface QueuedEvent extends CookEvent {
 }
 
 export type CookEventSource = ReadableStore<CookEvent[]>;
+
+/** True when the event can be confirmed now. */
+export function isActionable(event: QueuedEvent): boolean {
+  return event.isDue || event.dueAtMs === null;
+}

@@ -5,7 +5,7 @@ import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { colors, radii, sizes } from '../../ui/theme';
 import { TickingString } from '../../ui/TickingString';
-import type { QueuedEvent } from './CookEvent';
+import { isActionable, type QueuedEvent } from './CookEvent';
 import {
   EVENT_APPEARANCES,
   formatEventTime,
@@ -14,7 +14,8 @@ import {
   joinHints,
   joinSubjects,
 } from './eventAppearances';
-import { getEventBatch, isActionable, useEventQueue } from './EventQueue';
+import { getEventBatch } from './EventBatch';
+import { useEventQueue } from './EventQueue';
 
 /** Longer titles use a smaller font. */
 const MAX_SHORT_TITLE_LENGTH = 16;

@@ -17,21 +17,6 @@ function getPriority({ kind, isDue }: QueuedEvent, hasItems: boolean): number {
   return kind === 'start' ? 2 : 3;
 }
 
-/** True when the event can be confirmed now. */
-export function isActionable(event: QueuedEvent): boolean {
-  return event.isDue || event.dueAtMs === null;
-}
-
-/** Returns `event` followed by the other events that the same tap confirms. */
-export function getEventBatch(events: QueuedEvent[], event: QueuedEvent): QueuedEvent[] {
-  const getLabel = ({ kind }: QueuedEvent) => EVENT_APPEARANCES[kind].confirmLabel;
-  if (!isActionable(event) || event.kind === 'start_plan') return [event];
-  const others = events.filter(
-    (other) => other !== event && isActionable(other) && getLabel(other) === getLabel(event),
-  );
-  return [event, ...others];
-}
-
 export type EventQueue = ReturnType<typeof createEventQueue>;
 
 /** The events of all `sources`, most urgent first. Every "next" display reads this one order. */

@@ -14,8 +14,8 @@ const MAX_SHORT_HEADLINE_LENGTH = 6;
 interface Props extends Omit<ComponentProps<typeof Pressable>, 'children'> {
   frame: Frame;
   renderFood: (width: number) => ReactNode;
-  /** Lets the food overflow the top of `frame`. */
-  isSlotAboveFree: boolean;
+  /** True when the food may extend above `frame`. */
+  canFoodOverflow: boolean;
   name: string;
   /** The countdown, or a word such as "FLIP". */
   headline: ReactNode;
@@ -29,7 +29,7 @@ interface Props extends Omit<ComponentProps<typeof Pressable>, 'children'> {
 /** A button on the grate: a food and its label. The text scales with `frame`. */
 export function FoodCard({
   frame,
-  isSlotAboveFree,
+  canFoodOverflow,
   renderFood,
   name,
   headline,
@@ -40,7 +40,7 @@ export function FoodCard({
   ...pressableProps
 }: Props) {
   const shouldPulse = useShouldAnimate(dueColor !== undefined);
-  const { textScale, foodWidth, foodTop, labelStyle } = computeCardLayout(frame, isSlotAboveFree);
+  const { textScale, foodWidth, foodTop, labelStyle } = computeCardLayout(frame, canFoodOverflow);
   const isLongName = name.length > MAX_SHORT_NAME_LENGTH;
   const isLongHeadline =
     typeof headline === 'string' && headline.length > MAX_SHORT_HEADLINE_LENGTH;

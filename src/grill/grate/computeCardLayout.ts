@@ -4,15 +4,17 @@ import type { Size } from '../../ui/useLayoutSize';
 
 /** The label's size at `textScale` 1. */
 const LABEL_SIZE = { width: 106, height: 48 };
+const MIN_TEXT_SCALE = 0.88;
 /** The height of the food above the label, per unit of its width. The label covers the rest. */
 const EXPOSED_HEIGHT_PER_WIDTH = 0.8 / FOOD_ASPECT_RATIO;
 const MAX_FOOD_OVERFLOW = { width: 12, height: 28 };
 
 /** Sizes a card's label, and gives the remaining height to its food. */
 export function computeCardLayout({ width, height }: Size, canFoodOverflow: boolean) {
+  const maxTextScale = Math.max(1.5, height / 128);
   const textScale = Math.min(
     (width - 4) / LABEL_SIZE.width,
-    clamp(height / (2 * LABEL_SIZE.height), 0.88, 1.5),
+    clamp(height / (2 * LABEL_SIZE.height), MIN_TEXT_SCALE, maxTextScale),
   );
   const labelHeight = LABEL_SIZE.height * textScale;
   const freeHeight = Math.max(0, height - labelHeight - 2);

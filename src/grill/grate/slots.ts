@@ -4,8 +4,7 @@ import type { Size } from '../../ui/useLayoutSize';
 export const SLOT_COUNT = 12;
 
 /** The first three slots are far enough apart for enlarged cards. */
-const SLOT_FILL_ORDER = [4, 9, 11, 0, 2, 7, 3, 5, 6, 8, 1, 10];
-const ENLARGED_CARD_SCALE = 1.5;
+const SLOT_FILL_ORDER = [4, 9, 11, 7, 0, 2, 3, 5, 6, 8, 1, 10];
 const COLUMN_COUNTS = [2, 3, 4, 6];
 const GRATE_PADDING = 8;
 /** The preferred shape. It is wide, so that a banner on a phone does not change the columns. */
@@ -43,26 +42,10 @@ export function computeSlotGrid({ width, height }: Size): SlotGrid {
 }
 
 /** A wide grid is the transpose of a tall one, so items keep their neighbours when the phone turns. */
-function getSlotCell({ columnCount, rowCount }: SlotGrid, slotIndex: number) {
+export function getSlotCell({ columnCount, rowCount }: SlotGrid, slotIndex: number) {
   return columnCount < rowCount
     ? { columnIndex: slotIndex % columnCount, rowIndex: Math.floor(slotIndex / columnCount) }
     : { columnIndex: Math.floor(slotIndex / rowCount), rowIndex: slotIndex % rowCount };
-}
-
-/** Returns the slot at an offset from `slotIndex`, stopping at the edges of the grid. */
-function getOffsetSlotIndex(
-  grid: SlotGrid,
-  slotIndex: number,
-  columnOffset: number,
-  rowOffset: number,
-): number {
-  const { columnCount, rowCount } = grid;
-  const cell = getSlotCell(grid, slotIndex);
-  const columnIndex = clamp(cell.columnIndex + columnOffset, 0, columnCount - 1);
-  const rowIndex = clamp(cell.rowIndex + rowOffset, 0, rowCount - 1);
-  return columnCount < rowCount
-    ? rowIndex * columnCount + columnIndex
-    : columnIndex * rowCount + rowIndex;
 }
 
 /** With a `scale` above 1, the frame grows from the slot's centre and stays within the grid. */
@@ -82,28 +65,6 @@ export function containsPoint({ left, top, width, height }: Frame, x: number, y:
   return x >= left && x < left + width && y >= top && y < top + height;
 }
 
-/** Returns the `scale` of every item's frame: above 1 when no two enlarged frames would overlap. */
-export function getCardScale(grid: SlotGrid, items: { slotIndex: number }[]): number {
-  // Unit slots keep the comparison of adjacent frames free of rounding errors.
-  const unitGrid = { ...grid, slotWidth: 1, slotHeight: 1 };
-  const frames = items.map(({ slotIndex }) =>
-    getSlotFrame(unitGrid, slotIndex, ENLARGED_CARD_SCALE),
-  );
-  const areOverlapping = (a: Frame, b: Frame) =>
-    a !== b && Math.abs(a.left - b.left) < a.width && Math.abs(a.top - b.top) < a.height;
-  const hasOverlap = frames.some((a) => frames.some((b) => areOverlapping(a, b)));
-  return hasOverlap ? 1 : ENLARGED_CARD_SCALE;
-}
-
-export function isSlotAboveFree(
-  grid: SlotGrid,
-  slotIndex: number,
-  items: { slotIndex: number }[],
-): boolean {
-  const aboveIndex = getOffsetSlotIndex(grid, slotIndex, 0, -1);
-  return aboveIndex !== slotIndex && !items.some((item) => item.slotIndex === aboveIndex);
-}
-
 /** Returns the slot nearest to `slotIndex` after moving it by `deltaX` and `deltaY` points. */
 export function findDropSlotIndex(
   grid: SlotGrid,
@@ -111,6 +72,11 @@ export function findDropSlotIndex(
   deltaX: number,
   deltaY: number,
 ): number {
-  const columnOffset = Math.round(deltaX / grid.slotWidth);
-  return getOffsetSlotIndex(grid, slotIndex, columnOffset, Math.round(deltaY / grid.slotHeight));
+  const { columnCount, rowCount, slotWidth, slotHeight } = grid;
+  const cell = getSlotCell(grid, slotIndex);
+  const columnIndex = clamp(cell.columnIndex + Math.round(deltaX / slotWidth), 0, columnCount - 1);
+  const rowIndex = clamp(cell.rowIndex + Math.round(deltaY / slotHeight), 0, rowCount - 1);
+  return columnCount < rowCount
+    ? rowIndex * columnCount + columnIndex
+    : columnIndex * rowCount + rowIndex;
 }

@@ -7,15 +7,14 @@ import { useCore } from '../../core/Core';
 import { layout } from '../../ui/layout';
 import { colors, radii } from '../../ui/theme';
 import type { Size } from '../../ui/useLayoutSize';
+import { getCardScale, canFoodOverflow } from '../grate/cardOverlap';
 import {
   type SlotGrid,
   SLOT_COUNT,
   getSlotFrame,
   computeSlotGrid,
-  getCardScale,
   containsPoint,
   findDropSlotIndex,
-  isSlotAboveFree,
 } from '../grate/slots';
 import { useGrill } from '../Grill';
 import type { GrillItem } from '../GrillItem';
@@ -77,8 +76,8 @@ export function DraggableCards({ items, grateSize }: { items: GrillItem[]; grate
             item={item}
             grid={grid}
             scale={cardScale}
-            isSlotAboveFree={isSlotAboveFree(grid, item.slotIndex, items)}
-            isHidden={item === draggedItem}
+            canFoodOverflow={canFoodOverflow(grid, item, items, cardScale)}
+            isDragged={item === draggedItem}
           />
         ))}
         {draggedItem && (
@@ -87,7 +86,7 @@ export function DraggableCards({ items, grateSize }: { items: GrillItem[]; grate
               item={draggedItem}
               grid={grid}
               scale={cardScale * DRAGGED_CARD_SCALE}
-              isSlotAboveFree
+              canFoodOverflow
             />
           </Animated.View>
         )}

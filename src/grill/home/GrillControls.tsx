@@ -1,26 +1,36 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../core/Store';
 import { layout } from '../../ui/layout';
+import { useHasSidebar } from '../../ui/sidebar';
+import { useIsLargeText } from '../../ui/typography';
 import { EventBar } from '../events/EventBar';
 import { useEventQueue } from '../events/EventQueue';
 import { AddFoodButton } from './AddFoodButton';
 import { GrillStrip } from './GrillStrip';
 import { QuickStartButtons } from './QuickStartButtons';
+import { StripWithAddButton } from './StripWithAddButton';
 
-/** Everything that the thumb reaches on Home: the strip, the next-action bar and the + button. */
+/** Home's controls: the strip, the next-action bar and the + button. */
 export function GrillControls() {
   const events = useStore(useEventQueue());
   const [nextEvent] = events;
+  const isLargeText = useIsLargeText();
+  const hasSidebar = useHasSidebar();
+  const needsFullWidthBar = nextEvent !== undefined && (isLargeText || hasSidebar);
   return (
     <View style={styles.controls}>
-      <GrillStrip hasQuickStart={nextEvent !== undefined} />
+      {needsFullWidthBar ? (
+        <StripWithAddButton />
+      ) : (
+        <GrillStrip hasQuickStart={nextEvent !== undefined} />
+      )}
       <View style={styles.mainRow}>
         {nextEvent ? (
           <EventBar testID="next-action" event={nextEvent} events={events} style={layout.fill} />
         ) : (
           <QuickStartButtons appearance="tile" />
         )}
-        <AddFoodButton />
+        {!needsFullWidthBar && <AddFoodButton />}
       </View>
     </View>
   );

@@ -1,62 +1,49 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useAlarms } from '../../alarms/Alarms';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import { SilenceButton } from '../../alarms/SilenceButton';
 import { useIsRinging } from '../../alarms/useIsRinging';
 import { useStore } from '../../core/Store';
-import { Button } from '../../ui/Button';
 import { radii } from '../../ui/theme';
+import { groupEvents } from '../events/EventBatch';
 import { useEventQueue } from '../events/EventQueue';
+import { ExtendButton } from '../events/ExtendButton';
 import { useGrill } from '../Grill';
 import { QuickStartButtons } from './QuickStartButtons';
 import { RestingChip } from './RestingChip';
 
 /** A row of responses to an alarm, resting food and, with `hasQuickStart`, recent foods. */
-export function GrillStrip({ hasQuickStart }: { hasQuickStart: boolean }) {
-  const [nextEvent] = useStore(useEventQueue());
-  const { items, restingItems } = useGrill();
-  const { silenceAlarms } = useAlarms();
+export function GrillStrip({
+  hasQuickStart,
+  style,
+}: {
+  hasQuickStart: boolean;
+  style?: ViewStyle;
+}) {
+  const [nextBatch] = groupEvents(useStore(useEventQueue()));
+  const { restingItems } = useGrill();
   const isRinging = useIsRinging();
   const latestRestingFirst = [...useStore(restingItems)].sort(
     (a, b) => b.restedAtMs - a.restedAtMs,
   );
-  const dueItemId = nextEvent?.isDue ? nextEvent.itemId : undefined;
+  const hasDueItem = nextBatch?.some(({ isDue, itemId }) => isDue && itemId !== undefined);
+  const buttonAppearance = { variant: 'secondary', isCompact: true, style: styles.button } as const;
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     if (isRinging) scrollRef.current?.scrollTo({ x: 0 });
   }, [isRinging]);
 
-  if (!isRinging && dueItemId === undefined && latestRestingFirst.length === 0 && !hasQuickStart)
-    return null;
+  if (!isRinging && !hasDueItem && latestRestingFirst.length === 0 && !hasQuickStart) return null;
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
+      style={[styles.strip, style]}
       contentContainerStyle={styles.stripContent}
     >
-      {isRinging && (
-        <Button
-          label="Silence"
-          icon={BellOff}
-          variant="secondary"
-          isCompact
-          onPress={silenceAlarms}
-          style={styles.stripButton}
-        />
-      )}
-      {dueItemId !== undefined && (
-        <Button
-          label="+1 min"
-          accessibilityLabel={`+1 min for ${nextEvent?.subject}`}
-          variant="secondary"
-          isCompact
-          onPress={() => items.extendItem(dueItemId)}
-          style={styles.stripButton}
-        />
-      )}
+      <SilenceButton {...buttonAppearance} />
+      {nextBatch && <ExtendButton batch={nextBatch} {...buttonAppearance} />}
       {latestRestingFirst.map((item) => (
         <RestingChip key={item.id} item={item} />
       ))}
@@ -68,5 +55,5 @@ export function GrillStrip({ hasQuickStart }: { hasQuickStart: boolean }) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, borderRadius: radii.medium },
   stripContent: { flexGrow: 1, gap: 8 },
-  stripButton: { borderRadius: radii.medium },
+  button: { borderRadius: radii.medium },
 });

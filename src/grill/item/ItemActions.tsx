@@ -39,7 +39,7 @@ function ActionTile({
   color = 'textPrimary',
 }: ItemAction & { color?: ColorName }) {
   return (
-    <Pressable onPress={onPress} style={[layout.centered, styles.tile]}>
+    <Pressable onPress={onPress} style={styles.tile}>
       <Icon size={22} color={colors[color]} />
       <Text variant="smallLabel" size={13} maxScale={1.2} color={color} isCentered>
         {label}
@@ -101,8 +101,9 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     minHeight: 60,
+    alignItems: 'center',
     gap: 4,
-    paddingVertical: 4,
+    paddingVertical: 9,
     borderRadius: radii.medium,
     backgroundColor: colors.surfaceRaised,
   },

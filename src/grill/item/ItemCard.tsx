@@ -46,16 +46,16 @@ interface Props {
   grid: SlotGrid;
   /** The card's size as a multiple of its slot's. */
   scale: number;
-  isSlotAboveFree: boolean;
-  isHidden?: boolean;
+  canFoodOverflow: boolean;
+  isDragged?: boolean;
 }
 
 export const ItemCard = memo(function ItemCard({
   item,
   grid,
   scale,
-  isSlotAboveFree,
-  isHidden = false,
+  canFoodOverflow,
+  isDragged = false,
 }: Props) {
   const catalog = useCatalog();
   const { moveItem } = useGrill().items;
@@ -70,7 +70,7 @@ export const ItemCard = memo(function ItemCard({
       testID="grill-item"
       frame={getSlotFrame(grid, item.slotIndex, scale)}
       renderFood={(width) => <ItemFood item={item} width={width} />}
-      isSlotAboveFree={isSlotAboveFree}
+      canFoodOverflow={canFoodOverflow}
       name={name}
       headline={dueAppearance?.keyword ?? timeString}
       detail={dueAppearance ? timeString : statusString}
@@ -85,12 +85,11 @@ export const ItemCard = memo(function ItemCard({
         const slotOffset = nativeEvent.actionName === 'moveBack' ? -1 : 1;
         moveItem(item.id, clamp(item.slotIndex + slotOffset, 0, SLOT_COUNT - 1));
       }}
-      style={isHidden && styles.hidden}
+      disabled={isDragged}
     />
   );
 });
 
 const styles = StyleSheet.create({
   progress: { height: 3 },
-  hidden: { opacity: 0 },
 });

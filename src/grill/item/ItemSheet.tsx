@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useCatalog } from '../../catalog/Catalog';
@@ -11,6 +11,7 @@ import { useAutoClose } from '../../core/ScreenContext';
 import { useUnits } from '../../settings/units';
 import { IconButton } from '../../ui/IconButton';
 import { joinDetails } from '../../ui/joinDetails';
+import { LowerPaneTopContext } from '../../ui/LowerPaneTopContext';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Sheet } from '../../ui/Sheet';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
@@ -31,7 +32,9 @@ export function ItemSheet({ itemId }: RouteParams['item']) {
   const catalog = useCatalog();
   const { updatePortion } = useGrill().items;
   const units = useUnits();
-  const isTwoColumn = useIsTwoColumn();
+  // On a half-folded screen the two-column layout fits below the hinge.
+  const lowerPaneTop = useContext(LowerPaneTopContext);
+  const isTwoColumn = useIsTwoColumn(lowerPaneTop);
   const { height } = useSafeAreaFrame();
   const [editedPortion, setEditedPortion] = useState<Portion | null>(null);
   const requestClose = useDiscardConfirmation(
@@ -42,11 +45,10 @@ export function ItemSheet({ itemId }: RouteParams['item']) {
   if (item === undefined) return null;
 
   const food = catalog.getFood(item.foodId);
-  const ringDiameter = clamp(
-    height - FIXED_HEIGHT[isTwoColumn ? 'twoColumn' : 'oneColumn'],
-    168,
-    260,
-  );
+  const reservedHeight = isTwoColumn
+    ? lowerPaneTop + FIXED_HEIGHT.twoColumn
+    : FIXED_HEIGHT.oneColumn;
+  const ringDiameter = clamp(height - reservedHeight, 168, 260);
 
   function savePortion(portion: Portion): void {
     updatePortion(itemId, portion);

@@ -22,11 +22,10 @@ export function formatItemTime(item: ItemTimer, nowMs: number): string {
 
 /** Says what `formatItemTime` measures. */
 export function describeItemTime({ state, side, flipsRequired }: ItemTimer): string {
-  const sideName = `side ${side} of ${flipsRequired + 1}`;
   return {
     placed: 'not started',
-    cooking: `left on ${sideName}`,
-    paused: `paused on ${sideName}`,
+    cooking: `left on side ${side} of ${flipsRequired + 1}`,
+    paused: `paused on side ${side}`,
     flip_due: 'time to flip',
     ready: 'time to take it off',
     overdone: 'take it off now',

@@ -1,12 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { View } from 'react-native';
 import { useAlarms } from '../../alarms/Alarms';
+import { SilenceButton } from '../../alarms/SilenceButton';
 import { useIsRinging } from '../../alarms/useIsRinging';
 import { useStore } from '../../core/Store';
 import type { QueuedEvent } from '../../grill/events/CookEvent';
 import { EventBar } from '../../grill/events/EventBar';
 import { useEventQueue } from '../../grill/events/EventQueue';
-import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 
@@ -18,13 +18,12 @@ export function OtherAlerts({ shownEvent }: { shownEvent?: QueuedEvent }) {
     ({ id, isDue }) => isDue && id !== shownEvent?.id,
   );
   const [event] = events;
-  const silenceButton = { label: 'Silence', icon: BellOff, onPress: silenceAlarms };
 
-  if (!event) return isRinging && <Button {...silenceButton} variant="secondary" isCompact />;
+  if (!event) return <SilenceButton variant="secondary" isCompact />;
   return (
     <View style={layout.row}>
       <EventBar testID="other-event" event={event} events={events} style={layout.fill} />
-      {isRinging && <IconButton {...silenceButton} />}
+      {isRinging && <IconButton icon={BellOff} label="Silence" onPress={silenceAlarms} />}
     </View>
   );
 }

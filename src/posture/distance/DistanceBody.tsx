@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { isActionable } from '../../grill/events/CookEvent';
 import { EVENT_APPEARANCES, formatEventTime } from '../../grill/events/eventAppearances';
-import { isActionable } from '../../grill/events/EventQueue';
+import type { EventBatch } from '../../grill/events/EventBatch';
 import { ConfirmButton } from '../ConfirmButton';
-import type { EventBatch } from '../groupEvents';
 import { Headline } from '../Headline';
 import { AlarmButtons } from './AlarmButtons';
 import { EventIllustration } from './EventIllustration';

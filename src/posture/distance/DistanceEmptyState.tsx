@@ -23,7 +23,7 @@ export function DistanceEmptyState() {
             Nothing on the grill
           </Text>
           <Text size={18 * scale} maxScale={1.3} color="textSecondary" isCentered={isCentered}>
-            Start a food and its countdown fills this screen.
+            Start a food to see its countdown here.
           </Text>
         </View>
       </View>

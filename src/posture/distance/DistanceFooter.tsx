@@ -1,16 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import type { QueuedEvent } from '../../grill/events/CookEvent';
+import { isActionable, type QueuedEvent } from '../../grill/events/CookEvent';
 import {
   formatEventTime,
   formatFollowingEvent,
   joinHints,
 } from '../../grill/events/eventAppearances';
-import { isActionable } from '../../grill/events/EventQueue';
+import type { EventBatch } from '../../grill/events/EventBatch';
 import { joinDetails } from '../../ui/joinDetails';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TickingString } from '../../ui/TickingString';
-import type { EventBatch } from '../groupEvents';
 import { useDistanceLayout } from './useDistanceLayout';
 
 const FONT_SIZES = { regular: 21, singleHint: 28, multipleHints: 16 };

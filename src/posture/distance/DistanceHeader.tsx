@@ -1,18 +1,18 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useNavigator } from '../../core/ScreenContext';
+import { isActionable } from '../../grill/events/CookEvent';
 import {
   EVENT_APPEARANCES,
   formatEventTitle,
   joinSubjects,
 } from '../../grill/events/eventAppearances';
-import { isActionable } from '../../grill/events/EventQueue';
+import type { EventBatch } from '../../grill/events/EventBatch';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import { fitTitleSize } from '../fitTitleSize';
-import type { EventBatch } from '../groupEvents';
 import { AlarmButtons } from './AlarmButtons';
 import { useDistanceLayout } from './useDistanceLayout';
 

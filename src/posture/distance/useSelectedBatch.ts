@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useStore } from '../../core/Store';
 import type { QueuedEvent } from '../../grill/events/CookEvent';
+import { groupEvents } from '../../grill/events/EventBatch';
 import { useEventQueue } from '../../grill/events/EventQueue';
-import { groupEvents } from '../groupEvents';
 
 /** Changes when the event is confirmed, postponed or paused, which ends its selection. */
 function getEventKey({ id, kind, dueAtMs }: QueuedEvent): string {

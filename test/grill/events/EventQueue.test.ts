@@ -1,5 +1,5 @@
 import { joinHints, joinSubjects } from '../../../src/grill/events/eventAppearances';
-import { getEventBatch } from '../../../src/grill/events/EventQueue';
+import { getEventBatch } from '../../../src/grill/events/EventBatch';
 import { TWELVE_FOOD_IDS } from '../../support/foodIds';
 import { launchTestApp } from '../../support/TestApp';
 
@@ -72,5 +72,5 @@ it('keeps the safety hint when several items come off together', async () => {
   await app.startFood('corn');
   await app.startFood('chicken_breast');
   await app.advanceSeconds(1100);
-  expect(joinHints(getFirstBatch())).toBe("Chicken breast: Check it's 74 °C inside");
+  expect(joinHints(getFirstBatch())).toBe("Chicken breast: Check it's 74\u00a0°C inside");
 });

@@ -56,6 +56,22 @@ export const grillStates: ScreenStates = {
   'home-empty': { hasMotion: true },
   'home-preheating': { prepare: (app) => app.tapButton(/^Preheat/) },
   'home-placed': { prepare: (app) => app.addFood('Steak', 'Place') },
+  'home-three-items': {
+    async prepare(app) {
+      await app.startFoods(['steak', 'corn', 'sausages']);
+      await app.skipSeconds(183);
+    },
+  },
+  'home-dragging': {
+    async prepare(app) {
+      await app.startFoods(['steak', 'corn', 'sausages', 'shrimp']);
+      await app.getCard('Corn').hover();
+      await app.page.mouse.down();
+      await app.page.waitForTimeout(1000);
+      const { x, y, width, height } = await app.screen.getByTestId('grate').boundingBox();
+      await app.page.mouse.move(x + width * 0.4, y + height * 0.65, { steps: 4 });
+    },
+  },
   'home-busy': { hasMotion: true, prepare: prepareBusyGrill },
   'home-full': {
     async prepare(app) {

@@ -1,0 +1,12 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { Button, type ButtonAppearance } from '../ui/Button';
+import { useAlarms } from './Alarms';
+import { useIsRinging } from './useIsRinging';
+
+/** Renders nothing unless an alarm is ringing. */
+export function SilenceButton(appearance: ButtonAppearance) {
+  const { silenceAlarms } = useAlarms();
+  const isRinging = useIsRinging();
+  if (!isRinging) return null;
+  return <Button label="Silence" icon={BellOff} onPress={silenceAlarms} {...appearance} />;
+}
