@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/findChromium';
 
-const port = Number(process.env.PREVIEW_PORT ?? 4173);
-const outputDirectory = `build/browser-${port}`;
+const port = 4173;
+const outputDirectory = 'build/browser';
 const viteOptions = `--outDir ../${outputDirectory}/preview --logLevel error`;
 
 export default defineConfig({

@@ -6,22 +6,22 @@ export const FAKE_POSTURES = ['flat', 'l_shape', 'tent'] as const;
 export type FakePosture = (typeof FAKE_POSTURES)[number];
 
 function buildReading(posture: FakePosture, { width, height }: Size): PostureReading {
-  const base = {
+  const flatReading = {
     angleDegrees: null,
     fold: null,
     gravity: null,
     isLandscape: width > height,
     isMultiWindow: false,
   };
-  if (posture === 'flat') return base;
+  if (posture === 'flat') return flatReading;
   if (posture === 'tent') {
     // The hinge, along the window's long edge, is level.
-    const gravity = base.isLandscape ? { x: 0, y: 0.9, z: 0.5 } : { x: -0.9, y: 0, z: 0.5 };
-    return { ...base, angleDegrees: 60, gravity };
+    const gravity = flatReading.isLandscape ? { x: 0, y: 0.9, z: 0.5 } : { x: -0.9, y: 0, z: 0.5 };
+    return { ...flatReading, angleDegrees: 60, gravity };
   }
   const bounds = { x: 0, y: height / 2, width, height: 0 };
   return {
-    ...base,
+    ...flatReading,
     angleDegrees: 90,
     fold: { state: 'half_opened', orientation: 'horizontal', bounds },
   };

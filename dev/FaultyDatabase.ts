@@ -8,7 +8,7 @@ export function createFaultyDatabase(database: Database) {
   function openDatabase(): Database {
     if (faults.shouldFailOpen) throw new Error('SQLITE_NOTADB: file is not a database');
     return {
-      execute: database.execute,
+      executeStatement: database.executeStatement,
       executeBatch(statements) {
         if (faults.shouldFailWrites) throw new Error('SQLITE_FULL: database or disk is full');
         writeCount += 1;

@@ -3,7 +3,7 @@ import type { Database, Statement } from '../src/core/Database';
 
 /** Behaves like the phones' driver: it runs only a string's first statement, and binds booleans as 0 or 1. */
 export function createSqlJsDatabase(connection: SqlJsDatabase): Database {
-  function execute({ sql, params = [] }: Statement): Record<string, unknown>[] {
+  function executeStatement({ sql, params = [] }: Statement): Record<string, unknown>[] {
     const values = params.map((value) => (typeof value === 'boolean' ? Number(value) : value));
     const statement = connection.prepare(sql, values);
     const rows = [];
@@ -18,7 +18,7 @@ export function createSqlJsDatabase(connection: SqlJsDatabase): Database {
   function executeBatch(statements: Statement[]): void {
     connection.run('BEGIN');
     try {
-      statements.forEach(execute);
+      statements.forEach(executeStatement);
       connection.run('COMMIT');
     } catch (error) {
       connection.run('ROLLBACK');
@@ -26,5 +26,5 @@ export function createSqlJsDatabase(connection: SqlJsDatabase): Database {
     }
   }
 
-  return { execute, executeBatch };
+  return { executeStatement, executeBatch };
 }

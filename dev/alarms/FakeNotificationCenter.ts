@@ -31,11 +31,11 @@ export function createFakeNotificationCenter(clock: Clock, shouldPresent: () => 
 
   pending.subscribe(() => {
     cancelTimeout();
-    const [next] = pending.get();
-    if (next)
+    const [nextNotification] = pending.get();
+    if (nextNotification)
       cancelTimeout = clock.scheduleTimeout(
-        () => deliverNotification(next),
-        next.fireAtWallMs - clock.getWallMs(),
+        () => deliverNotification(nextNotification),
+        nextNotification.fireAtWallMs - clock.getWallMs(),
       );
   });
 

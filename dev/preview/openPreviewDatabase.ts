@@ -23,7 +23,9 @@ export async function openPreviewDatabase(): Promise<Database> {
   function saveDatabase(): void {
     if (!hasUnsavedChanges) return;
     hasUnsavedChanges = false;
-    const foreignKeys = Number(database.execute({ sql: 'PRAGMA foreign_keys' })[0]?.foreign_keys);
+    const foreignKeys = Number(
+      database.executeStatement({ sql: 'PRAGMA foreign_keys' })[0]?.foreign_keys,
+    );
     const bytes = connection.export();
     // export() reopens the connection, which resets its pragmas.
     connection.run(`PRAGMA foreign_keys = ${foreignKeys}`);
@@ -35,7 +37,7 @@ export async function openPreviewDatabase(): Promise<Database> {
 
   addEventListener('pagehide', saveDatabase);
   return {
-    execute: database.execute,
+    executeStatement: database.executeStatement,
     executeBatch(statements) {
       database.executeBatch(statements);
       hasUnsavedChanges = true;

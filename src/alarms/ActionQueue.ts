@@ -33,7 +33,7 @@ export function createActionQueue(
           applyAction(action);
         }
       });
-      if (storage.commit()) scheduler.removeQueuedActions(queuedIds);
+      if (storage.commitStatements()) scheduler.removeQueuedActions(queuedIds);
     },
   };
 }

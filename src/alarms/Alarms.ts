@@ -46,8 +46,8 @@ export function createAlarms({ core, settings, scheduler, sources, applyAction }
   function recordPlatformAlert(groupId: string, atMs: number): void {
     for (const id of [groupId, ...(createdGroupIds.get(groupId) ?? [])])
       alertLog.recordAlert(id, atMs);
-    const isCovered = (alarm: DueAlarm) => alarm.groupId === groupId && alarm.fireAtMs <= atMs;
-    ringer.retainAlarms(ringer.ringingAlarms.get().filter((alarm) => !isCovered(alarm)));
+    const wasPresented = (alarm: DueAlarm) => alarm.groupId === groupId && alarm.fireAtMs <= atMs;
+    ringer.retainAlarms(ringer.ringingAlarms.get().filter((alarm) => !wasPresented(alarm)));
   }
 
   function applyQueuedAction({ groupId, type, atMs }: QueuedAlarmAction): void {
@@ -60,7 +60,7 @@ export function createAlarms({ core, settings, scheduler, sources, applyAction }
     );
   }
 
-  async function takeOverFromPlatform(): Promise<void> {
+  async function startForegroundAlerts(): Promise<void> {
     const deliveries = await scheduler.takeDeliveries().catch((cause: unknown) => {
       core.logError('takeDeliveries failed', cause);
       return [];
@@ -73,7 +73,7 @@ export function createAlarms({ core, settings, scheduler, sources, applyAction }
   }
 
   async function updateAlerts(): Promise<void> {
-    if (!isAppAlerting && !isInBackground()) await takeOverFromPlatform();
+    if (!isAppAlerting && !isInBackground()) await startForegroundAlerts();
 
     const nowMs = clock.getNowMs();
     const groups = getGroups();
@@ -95,12 +95,12 @@ export function createAlarms({ core, settings, scheduler, sources, applyAction }
   function getScheduledGroups(): AlarmGroup[] {
     const nowMs = clock.getNowMs();
     const groups = getGroups();
-    const openAlarms = getDueAlarms(groups, nowMs).filter(
+    const unacknowledgedAlarms = getDueAlarms(groups, nowMs).filter(
       (alarm) => !alertLog.hasAlerted(alarm) || includesAlarm(ringer.ringingAlarms.get(), alarm),
     );
     return groups.flatMap((group) => {
       const alarms = group.alarms.filter(
-        (alarm) => alarm.fireAtMs > nowMs || includesAlarm(openAlarms, alarm),
+        (alarm) => alarm.fireAtMs > nowMs || includesAlarm(unacknowledgedAlarms, alarm),
       );
       return alarms.length > 0 ? [{ ...group, alarms }] : [];
     });

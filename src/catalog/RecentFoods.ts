@@ -25,26 +25,37 @@ const usageSchema = v.object({
 export function createRecentFoods(storage: Storage, usableFoods: ReadableStore<Food[]>) {
   const usages = createTableStore(storage, 'recent_foods', usageSchema);
 
-  function listLatest(): FoodSelection[] {
+  function listLatestSelections(): FoodSelection[] {
     const foods = usableFoods.get();
-    const used = usages
+    const recentUsages = usages
       .get()
       .filter(({ foodId }) => foods.some(({ id }) => id === foodId))
       .sort((a, b) => b.sequenceNumber - a.sequenceNumber);
-    const common = foods.filter(({ id }) => COMMON_FOOD_IDS.includes(id) && !usages.findRow(id));
-    return [...used.map(pickSelection), ...common.map(getDefaultSelection)].slice(0, RECENT_COUNT);
+    const commonFoods = foods.filter(
+      ({ id }) => COMMON_FOOD_IDS.includes(id) && !usages.findRow(id),
+    );
+    return [...recentUsages.map(pickSelection), ...commonFoods.map(getDefaultSelection)].slice(
+      0,
+      RECENT_COUNT,
+    );
   }
 
-  const selections = createStore(listLatest());
+  const selections = createStore(listLatestSelections());
 
   // A food keeps its index while it is recent, so that its button does not move between two taps.
   function updateSelections(): void {
-    const latest = listLatest();
-    const findFood = (list: FoodSelection[], foodId: string) =>
+    const latestSelections = listLatestSelections();
+    const findSelection = (list: FoodSelection[], foodId: string) =>
       list.find((selection) => selection.foodId === foodId);
-    const added = latest.filter(({ foodId }) => !findFood(selections.get(), foodId));
+    const addedSelections = latestSelections.filter(
+      ({ foodId }) => !findSelection(selections.get(), foodId),
+    );
     selections.set(
-      selections.get().flatMap(({ foodId }) => findFood(latest, foodId) ?? added.shift() ?? []),
+      selections
+        .get()
+        .flatMap(
+          ({ foodId }) => findSelection(latestSelections, foodId) ?? addedSelections.shift() ?? [],
+        ),
     );
   }
 

@@ -2,7 +2,7 @@ import type { Food } from './Food';
 import { CATEGORY_NAMES } from './foodNames';
 
 /** Splits `text` into lower-case words without accents or punctuation. */
-function tokenize(text: string): string[] {
+function splitWords(text: string): string[] {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
@@ -18,7 +18,7 @@ function getSearchKeys(food: Food): string[] {
   const searchKeys =
     searchKeysByFood.get(food) ??
     [food.name, ...food.aliases, CATEGORY_NAMES[food.category]]
-      .map(tokenize)
+      .map(splitWords)
       .flatMap((words) => words.map((_, index) => words.slice(index).join('')));
   searchKeysByFood.set(food, searchKeys);
   return searchKeys;
@@ -31,7 +31,7 @@ function matchesFood(term: string, food: Food): boolean {
 
 /** Returns the foods whose name, aliases or category match every word of `query`. */
 export function searchFoods(foods: Food[], query: string): Food[] {
-  const terms = tokenize(query);
+  const terms = splitWords(query);
   return foods.filter(
     (food) => terms.every((term) => matchesFood(term, food)) || matchesFood(terms.join(''), food),
   );

@@ -8,7 +8,7 @@ export interface Statement {
 
 /** A synchronous SQLite connection. Both methods throw on failure. */
 export interface Database {
-  execute(statement: Statement): Record<string, unknown>[];
+  executeStatement(statement: Statement): Record<string, unknown>[];
   /** Runs a non-empty list of statements in one transaction. */
   executeBatch(statements: Statement[]): void;
 }

@@ -35,7 +35,7 @@ export function createStorage(
   /** Returns the rows that match `schema`. The others are reported and stay in the database. */
   function readRows<Row>(schema: Schema<Row>, statement: Statement): Row[] {
     try {
-      return (database?.execute(statement) ?? []).flatMap((row) => {
+      return (database?.executeStatement(statement) ?? []).flatMap((row) => {
         const result = v.safeParse(schema, row);
         if (!result.success) reportFailure({ type: 'read', cause: result.issues });
         return result.success ? [result.output] : [];
@@ -50,12 +50,15 @@ export function createStorage(
    * Atomically writes the pending statements, then `statements`. On failure it returns false;
    * the pending statements are kept for the next commit, and `statements` are dropped.
    */
-  function commit(statements: Statement[] = []): boolean {
+  function commitStatements(statements: Statement[] = []): boolean {
     const batch = [...pendingStatements, ...statements];
     if (database === null) return false;
     if (batch.length === 0) return true;
     try {
-      database.executeBatch([...batch, ...commitStatementProviders.map((provide) => provide())]);
+      database.executeBatch([
+        ...batch,
+        ...commitStatementProviders.map((provideStatement) => provideStatement()),
+      ]);
       pendingStatements = [];
       return true;
     } catch (cause) {
@@ -64,11 +67,11 @@ export function createStorage(
     }
   }
 
-  /** Persists a change that is already applied in memory. `revert` is its inverse. */
-  function write(statement: Statement, revert: () => void): void {
+  /** Persists a change that is already applied in memory. `revertChange` is its inverse. */
+  function persistChange(statement: Statement, revertChange: () => void): void {
     if (database !== null) pendingStatements.push(statement);
-    if (openJournal === null) commit();
-    else openJournal.push(revert);
+    if (openJournal === null) commitStatements();
+    else openJournal.push(revertChange);
   }
 
   /**
@@ -83,17 +86,18 @@ export function createStorage(
       applyChanges();
     } finally {
       openJournal = outerJournal;
-      if (outerJournal === null) commit();
+      if (outerJournal === null) commitStatements();
       else outerJournal.push(...journal);
     }
-    return () => void runTransaction(() => [...journal].reverse().forEach((revert) => revert()));
+    return () =>
+      void runTransaction(() => [...journal].reverse().forEach((revertChange) => revertChange()));
   }
 
   return {
     isAvailable: database !== null,
     readRows,
-    commit,
-    write,
+    commitStatements,
+    persistChange,
     runTransaction,
     appendToEveryCommit(provideStatement: () => Statement): void {
       commitStatementProviders.push(provideStatement);

@@ -26,10 +26,10 @@ export function createTableStore<Row extends Record<string, SqlValue> & { id: st
   function putRow(row: Row): void {
     const previousRow = findRow(row.id);
     if (previousRow === undefined) {
-      storage.write(buildUpsert(tableName, row), () => deleteRow(row.id));
+      storage.persistChange(buildUpsert(tableName, row), () => deleteRow(row.id));
       rows.set([...rows.get(), row]);
     } else if (previousRow !== row) {
-      storage.write(buildUpsert(tableName, row), () => putRow(previousRow));
+      storage.persistChange(buildUpsert(tableName, row), () => putRow(previousRow));
       rows.set(rows.get().map((otherRow) => (otherRow === previousRow ? row : otherRow)));
     }
   }
@@ -38,7 +38,7 @@ export function createTableStore<Row extends Record<string, SqlValue> & { id: st
     const previousRow = findRow(id);
     if (previousRow === undefined) return;
     const statement = { sql: `DELETE FROM ${tableName} WHERE id = ?`, params: [id] };
-    storage.write(statement, () => putRow(previousRow));
+    storage.persistChange(statement, () => putRow(previousRow));
     rows.set(rows.get().filter((row) => row !== previousRow));
   }
 

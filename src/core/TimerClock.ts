@@ -61,7 +61,7 @@ export function createTimerClock(clock: Clock, storage: Storage) {
   return {
     getNowMs,
     readAnchor,
-    saveAnchor: () => void storage.commit([buildAnchorUpsert()]),
+    saveAnchor: () => void storage.commitStatements([buildAnchorUpsert()]),
     getWallMs: () => getNowMs() + getWallOffsetMs(),
     toWallMs: (timerMs: number) => timerMs + getWallOffsetMs(),
     toTimerMs: (wallMs: number) => wallMs - getWallOffsetMs(),

@@ -8,7 +8,9 @@ export const MIGRATIONS: string[][] = [initialSchema, plansSchema, gameScoresSch
 
 /** Applies each missing migration in its own transaction. */
 export function migrateDatabase(database: Database, migrations: string[][]): void {
-  const version = Number(database.execute({ sql: 'PRAGMA user_version' })[0]?.user_version);
+  const version = Number(
+    database.executeStatement({ sql: 'PRAGMA user_version' })[0]?.user_version,
+  );
   if (version > migrations.length) {
     throw new RangeError(`user_version must be at most ${migrations.length}, received ${version}`);
   }
@@ -16,5 +18,5 @@ export function migrateDatabase(database: Database, migrations: string[][]): voi
     const statements = [...migration, `PRAGMA user_version = ${version + offset + 1}`];
     database.executeBatch(statements.map((sql) => ({ sql })));
   });
-  database.execute({ sql: 'PRAGMA foreign_keys = ON' });
+  database.executeStatement({ sql: 'PRAGMA foreign_keys = ON' });
 }

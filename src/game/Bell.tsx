@@ -11,7 +11,7 @@ import { countOutcomes } from './round/scoring';
 
 const BELL_ASPECT_RATIO = 7 / 6;
 
-const ring = {
+const ringAnimation = {
   animationName: {
     from: { transform: [{ rotate: '0deg' }, { scale: 0.9 }] },
     '25%': { transform: [{ rotate: '-8deg' }, { scale: 1.08 }] },
@@ -46,7 +46,7 @@ export function Bell({ label, height, children }: Props) {
       onPress={() => sendEvent({ type: 'RING_BELL' })}
       style={layout.centered}
     >
-      <Animated.View key={ringCount} style={shouldAnimate && ring}>
+      <Animated.View key={ringCount} style={shouldAnimate && ringAnimation}>
         <Image
           aria-hidden
           source={bellImage}

@@ -31,7 +31,7 @@ export function createGameScores({ storage, clock }: Core) {
     const previousBestScore = getBestScore();
     const row = { id: generateUuid(), score, burnt, playedAtWallMs: clock.getWallMs() };
     // A score is never part of an undoable transaction, so it needs no inverse.
-    storage.write(buildUpsert('game_scores', row), () => {});
+    storage.persistChange(buildUpsert('game_scores', row), () => {});
     bestScore = Math.max(score, previousBestScore ?? score);
     const isNewBest = score > Math.max(0, previousBestScore ?? 0);
     return { score, previousBestScore, isNewBest };

@@ -11,7 +11,7 @@ import { useGrill } from './Grill';
 export function AddFoodScreen() {
   const { addFood } = useGrill();
   const { closeScreen } = useNavigator();
-  // The screen still receives taps while it slides away.
+  // The screen still receives taps during its closing transition.
   const [isPlaced, setIsPlaced] = useState(false);
 
   function placeFood(selection: FoodSelection, shouldStart: boolean): void {

@@ -57,7 +57,7 @@ export function createGrillItems(core: Core, catalog: Catalog, undo: Undo) {
   function sendEvent(itemId: string, type: ItemEventType, atMs = clock.getNowMs()): void {
     const item = items.findRow(itemId);
     if (!item) return;
-    undo.withdrawOffer();
+    undo.invalidateUndo();
     saveItem(applyItemEvent(item, type, atMs));
   }
 
@@ -88,7 +88,7 @@ export function createGrillItems(core: Core, catalog: Catalog, undo: Undo) {
       restMs: options.restMs ?? food.restSeconds * SECOND_MS,
       timePercent: cookTime.timePercent,
     };
-    undo.withdrawOffer();
+    undo.invalidateUndo();
     saveItem(options.shouldStart ? applyItemEvent(item, 'START', atMs) : item);
     playContactFeedback();
     return item.id;
@@ -109,7 +109,7 @@ export function createGrillItems(core: Core, catalog: Catalog, undo: Undo) {
   function deleteItem(itemId: string, isTakenOff: boolean, atMs = clock.getNowMs()): void {
     const item = items.findRow(itemId);
     if (!item) return;
-    undo.withdrawOffer();
+    undo.invalidateUndo();
     storage.runTransaction(() => {
       items.deleteRow(itemId);
       removals.emit({ item, atMs, isTakenOff });
@@ -128,7 +128,7 @@ export function createGrillItems(core: Core, catalog: Catalog, undo: Undo) {
     const item = items.findRow(itemId);
     if (!item || item.slotIndex === slotIndex) return;
     const occupant = items.get().find((otherItem) => otherItem.slotIndex === slotIndex);
-    undo.withdrawOffer();
+    undo.invalidateUndo();
     storage.runTransaction(() => {
       if (occupant) items.putRow({ ...occupant, slotIndex: item.slotIndex });
       items.putRow({ ...item, slotIndex });
@@ -138,7 +138,7 @@ export function createGrillItems(core: Core, catalog: Catalog, undo: Undo) {
   function updatePortion(itemId: string, portion: Pick<FoodSelection, 'label' | 'quantity'>): void {
     const item = items.findRow(itemId);
     if (!item) return;
-    undo.withdrawOffer();
+    undo.invalidateUndo();
     items.putRow({ ...item, ...portion });
   }
 

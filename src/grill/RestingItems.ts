@@ -57,9 +57,9 @@ export function createRestingItems(core: Core, catalog: Catalog, grillItems: Gri
       catalog.timeAdjustments.setTimePercent(food, requestedPercent);
       items.deleteRow(itemId);
       const sideTime = `${formatCountdown(catalog.getCookTime(item).sideMs)} per side`;
-      const isHeldForSafety = isHighRisk(food) && requestedPercent < 100;
+      const isClampedForSafety = isHighRisk(food) && requestedPercent < 100;
       core.toast.set({
-        message: isHeldForSafety
+        message: isClampedForSafety
           ? `${food.name}: keeping ${sideTime}, for safety`
           : `${food.name}: ${sideTime} next time`,
       });

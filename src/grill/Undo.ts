@@ -2,20 +2,20 @@ import type { Core } from '../core/Core';
 
 export type Undo = ReturnType<typeof createUndo>;
 
-/** Offers to revert the latest change, for as long as its toast shows. */
+/** Keeps the latest change revertible for as long as its toast shows. */
 export function createUndo({ storage, toast, appState }: Core) {
-  let offeredToast: ReturnType<typeof toast.get> = null;
+  let activeUndoToast: ReturnType<typeof toast.get> = null;
 
-  /** Must be called before any change that the offered revert could conflict with. */
-  function withdrawOffer(): void {
-    if (toast.get() === offeredToast) toast.set(null);
+  /** Must be called before any change that the pending revert could conflict with. */
+  function invalidateUndo(): void {
+    if (toast.get() === activeUndoToast) toast.set(null);
   }
 
   // A toast does not expire in the background.
-  appState.subscribe(withdrawOffer);
+  appState.subscribe(invalidateUndo);
 
   return {
-    /** Runs `applyChanges` in one transaction. An enclosing call's offer replaces this one. */
+    /** Runs `applyChanges` in one transaction. An enclosing call's toast replaces this one. */
     runUndoable(message: string, applyChanges: () => void): void {
       const revertChanges = storage.runTransaction(applyChanges);
       const undoToast = { message, action: { label: 'Undo', onPress: handleUndo } };
@@ -27,10 +27,10 @@ export function createUndo({ storage, toast, appState }: Core) {
       }
 
       // After a failed write, the storage failure's message takes precedence.
-      if (storage.isAvailable && !storage.commit()) return;
-      offeredToast = undoToast;
+      if (storage.isAvailable && !storage.commitStatements()) return;
+      activeUndoToast = undoToast;
       toast.set(undoToast);
     },
-    withdrawOffer,
+    invalidateUndo,
   };
 }

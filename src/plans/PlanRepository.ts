@@ -52,7 +52,7 @@ export function createPlanRepository(storage: Storage, catalog: Catalog) {
 
   /** Returns false, having changed nothing, when the write fails. */
   function commitChanges(statements: Statement[]): boolean {
-    if (!storage.commit(statements)) return false;
+    if (!storage.commitStatements(statements)) return false;
     loadedPlans.set(readRange(0, loadedRowCount));
     changes.emit();
     return true;

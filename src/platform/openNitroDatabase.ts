@@ -12,7 +12,7 @@ export function openNitroDatabase(sqlite: Pick<typeof NitroSQLite, 'open' | 'nat
   }
   const connection = sqlite.open({ name: DATABASE_NAME });
   return {
-    execute: ({ sql, params }) => connection.execute(sql, params).results,
+    executeStatement: ({ sql, params }) => connection.execute(sql, params).results,
     executeBatch(statements) {
       // The driver reads an empty `params` as zero parameter sets, and skips the statement.
       connection.executeBatch(

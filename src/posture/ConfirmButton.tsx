@@ -11,7 +11,7 @@ interface Props {
   batch: EventBatch;
   /** The label scales with it. */
   height: number;
-  /** For use on a ground that already has the event's colour. */
+  /** For use on a background that already has the event's colour. */
   isInverse?: boolean;
 }
 

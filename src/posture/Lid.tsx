@@ -16,7 +16,7 @@ const RIM_GAP = 4;
 /** How far the smoke's area extends below the lid, over the hinge and onto the grate. */
 const SMOKE_OVERLAP = 160;
 
-const flicker = {
+const flickerAnimation = {
   animationName: {
     '0%': { opacity: 0.7 },
     '30%': { opacity: 0.95 },
@@ -29,13 +29,13 @@ const flicker = {
   animationTimingFunction: 'ease-in-out',
 } satisfies CSSAnimationProperties;
 
-const Enamel = memo(function Enamel({ itemCount }: { itemCount: number }) {
+const LidBackground = memo(function LidBackground({ itemCount }: { itemCount: number }) {
   const shouldAnimate = useShouldAnimate();
   const glowOpacity = 0.5 + (0.3 * itemCount) / SLOT_COUNT;
   return (
-    <View aria-hidden style={[layout.decorativeLayer, styles.enamel]}>
+    <View aria-hidden style={[layout.decorativeLayer, styles.background]}>
       <Image source={lidImage} fadeDuration={0} style={styles.lidImage} />
-      <Animated.View style={[layout.decorativeLayer, shouldAnimate && flicker]}>
+      <Animated.View style={[layout.decorativeLayer, shouldAnimate && flickerAnimation]}>
         <Image
           source={glowImage}
           fadeDuration={0}
@@ -43,7 +43,7 @@ const Enamel = memo(function Enamel({ itemCount }: { itemCount: number }) {
           style={[styles.glow, { opacity: glowOpacity }]}
         />
       </Animated.View>
-      <View style={[layout.decorativeLayer, styles.enamel, styles.recess]} />
+      <View style={[layout.decorativeLayer, styles.background, styles.recess]} />
     </View>
   );
 });
@@ -68,7 +68,7 @@ export function Lid({ itemCount, children }: Props) {
   return (
     <View testID="lid" style={styles.rim}>
       <View style={styles.interior}>
-        <Enamel itemCount={itemCount} />
+        <LidBackground itemCount={itemCount} />
       </View>
       <RisingSmoke itemCount={itemCount} />
       {children}
@@ -87,7 +87,7 @@ function getCornerRadii(inset: number) {
 const styles = StyleSheet.create({
   rim: { flex: 1, borderWidth: RIM_WIDTH, borderColor: colors.steel, ...getCornerRadii(0) },
   interior: { position: 'absolute', inset: RIM_GAP },
-  enamel: { overflow: 'hidden', ...getCornerRadii(RIM_WIDTH + RIM_GAP) },
+  background: { overflow: 'hidden', ...getCornerRadii(RIM_WIDTH + RIM_GAP) },
   lidImage: { width: '100%', height: '100%' },
   glow: { position: 'absolute', top: '56%', left: '-35%', width: '170%', height: '104%' },
   recess: {

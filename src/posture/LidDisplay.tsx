@@ -36,7 +36,7 @@ function FollowingEvent({ event }: { event: QueuedEvent }) {
   const color = event.isDue ? EVENT_APPEARANCES[event.kind].color : 'textPrimary';
   return (
     <View accessible testID="following-event">
-      <Text variant="smallLabel" size={12} maxScale={1.2} isCentered style={styles.eyebrow}>
+      <Text variant="smallLabel" size={12} maxScale={1.2} isCentered style={styles.overline}>
         THEN
       </Text>
       <Text variant="heading" size={21} maxScale={1.1} color={color} isCentered numberOfLines={2}>
@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: 6,
   },
-  eyebrow: { letterSpacing: 1, opacity: 0.8 },
+  overline: { letterSpacing: 1, opacity: 0.8 },
 });

@@ -23,7 +23,7 @@ export function createSettings({ storage, device }: Core) {
 
     function setValue(value: Value): void {
       const previousValue = store.get();
-      storage.write(buildUpsert('settings', { id, value }), () => setValue(previousValue));
+      storage.persistChange(buildUpsert('settings', { id, value }), () => setValue(previousValue));
       store.set(value);
     }
 

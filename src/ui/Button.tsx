@@ -12,7 +12,7 @@ const VARIANTS = {
   flipDue: { background: 'flipDue', foreground: 'textOnAccent' },
   ready: { background: 'ready', foreground: 'textOnAccent' },
   danger: { background: 'danger', foreground: 'textOnAccent' },
-  /** For use on a ground that has a due colour. */
+  /** For use on a background that has a due colour. */
   inverse: { background: 'textOnAccent', foreground: 'textPrimary' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { addStep, openNewPlan, setEatAtTime, tapAfter } from '../plans/planPages';
+import { addStep, openNewPlan, setEatAtTime, tapButtonAfterSeconds } from '../plans/planPages';
 import { test } from '../support/PreviewPage';
 
 test.beforeEach(async ({ app }) => {
@@ -30,6 +30,6 @@ test('check 9: "Took it off" starts the next step, and the last one ends in dinn
   await expect(app.screen.getByTestId('next-step')).toContainText('Zucchini');
 
   await app.tapButton('Took it off');
-  await tapAfter(app, 10, 'Took it off');
+  await tapButtonAfterSeconds(app, 10, 'Took it off');
   await expect(app.getText('Dinner is ready')).toBeVisible();
 });

@@ -121,7 +121,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
   });
 
   it('cancels alarms without an item at launch', async () => {
-    app.database.execute({ sql: 'DELETE FROM grill_items' });
+    app.database.executeStatement({ sql: 'DELETE FROM grill_items' });
     await app.restartProcess();
     expect(app.listScheduledAlarms()).toEqual([]);
   });

@@ -7,7 +7,9 @@ beforeEach(async () => {
 
 const getToastMessage = () => app.getToast()?.message;
 const readItemIds = () =>
-  app.database.execute({ sql: 'SELECT id FROM grill_items ORDER BY rowid' }).map(({ id }) => id);
+  app.database
+    .executeStatement({ sql: 'SELECT id FROM grill_items ORDER BY rowid' })
+    .map(({ id }) => id);
 
 describe('a failed write', () => {
   let itemId;
@@ -51,7 +53,7 @@ describe.each(["state = 'unknown'", "foodId = 'unknown'"])('a row with %s', (ass
   let itemIds;
   beforeEach(async () => {
     itemIds = [await app.startFood('steak'), await app.startFood('corn')];
-    app.database.execute({
+    app.database.executeStatement({
       sql: `UPDATE grill_items SET ${assignment} WHERE id = ?`,
       params: [itemIds[0]],
     });

@@ -3,7 +3,8 @@ import { getSideRemainingMs } from '../../src/grill/timer/ItemTimer';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { launchTestApp } from '../support/TestApp';
 
-const readVersion = (database) => database.execute({ sql: 'PRAGMA user_version' })[0].user_version;
+const readVersion = (database) =>
+  database.executeStatement({ sql: 'PRAGMA user_version' })[0].user_version;
 
 it('migrates an empty database to the latest version', async () => {
   const database = await createTestDatabase();
@@ -18,12 +19,14 @@ it('rolls back a migration that fails', async () => {
   expect(() => migrateDatabase(database, migrations)).toThrow('syntax error');
 
   expect(readVersion(database)).toBe(1);
-  expect(database.execute({ sql: 'SELECT name FROM sqlite_master' })).toEqual([{ name: 'first' }]);
+  expect(database.executeStatement({ sql: 'SELECT name FROM sqlite_master' })).toEqual([
+    { name: 'first' },
+  ]);
 });
 
 it('rejects a database from a later release', async () => {
   const database = await createTestDatabase();
-  database.execute({ sql: 'PRAGMA user_version = 99' });
+  database.executeStatement({ sql: 'PRAGMA user_version = 99' });
   expect(() => migrateDatabase(database, MIGRATIONS)).toThrow('received 99');
 });
 
@@ -33,7 +36,7 @@ it.each(MIGRATIONS.slice(1).map((_, index) => index + 1))(
     const database = await createTestDatabase();
     const startedAtMs = new Date('2027-06-05T16:59').getTime();
     migrateDatabase(database, MIGRATIONS.slice(0, 1));
-    database.execute({
+    database.executeStatement({
       sql: `INSERT INTO grill_items VALUES ('item', 'steak', 'medium', 'medium', 1, '', 4, 300000, 100,
       'cooking', 1, 0, 1, 240000, 240000, 480000, 0, 0, 0, ?, ?, NULL)`,
       params: [startedAtMs, startedAtMs],

@@ -10,7 +10,7 @@ beforeEach(async () => {
 });
 
 const listSounds = () => app.audio.playSoundEffect.mock.calls.flat();
-const executeSql = (sql) => app.database.execute({ sql });
+const executeSql = (sql) => app.database.executeStatement({ sql });
 
 function startItem() {
   game.sendEvent({ type: 'RING_BELL' });

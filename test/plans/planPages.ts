@@ -74,7 +74,7 @@ export async function setEatAtTime(app: PreviewPage, time: string) {
 }
 
 /** Advances the clock by `seconds`, then taps `buttonName`. */
-export async function tapAfter(app: PreviewPage, seconds: number, buttonName: string) {
+export async function tapButtonAfterSeconds(app: PreviewPage, seconds: number, buttonName: string) {
   await app.skipSeconds(seconds);
   await app.tapButton(buttonName);
 }

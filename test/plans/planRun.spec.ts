@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/PreviewPage';
-import { COOKOUT, runPlan, seedPlans, SUPPER, tapAfter } from './planPages';
+import { COOKOUT, runPlan, seedPlans, SUPPER, tapButtonAfterSeconds } from './planPages';
 
 test.beforeEach(({ app }) => app.openApp());
 
@@ -14,7 +14,7 @@ test('advances one step on a double tap', async ({ app }) => {
 
 test('returns to the previous step on Undo', async ({ app }) => {
   await runPlan(app, SUPPER);
-  await tapAfter(app, 60, 'Took it off');
+  await tapButtonAfterSeconds(app, 60, 'Took it off');
   await app.tapButton('Undo');
   await expect(getCurrentStep(app)).toHaveText(/Steak3:00/);
 });
@@ -54,7 +54,7 @@ test('leaves the food cooking when the run is abandoned', async ({ app }) => {
 test('shows and silences the alarm of food that is not in the plan', async ({ app }) => {
   await app.startFoods(['shrimp']);
   await runPlan(app, SUPPER);
-  await tapAfter(app, 150, 'Silence');
+  await tapButtonAfterSeconds(app, 150, 'Silence');
   await expect(app.getButton('Silence')).toBeHidden();
   await expect(app.screen.getByTestId('other-event')).toContainText('Flip Shrimp');
 });

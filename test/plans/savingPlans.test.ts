@@ -7,7 +7,8 @@ beforeEach(async () => {
 
 const trySavePlan = (steps, fields = {}) =>
   app.services.plans.editor.savePlan(app.buildPlan(steps, fields));
-const countStepRows = () => app.database.execute({ sql: 'SELECT id FROM plan_steps' }).length;
+const countStepRows = () =>
+  app.database.executeStatement({ sql: 'SELECT id FROM plan_steps' }).length;
 
 describe('validation', () => {
   it.each([
@@ -92,7 +93,7 @@ describe('storage', () => {
     beforeEach(async () => {
       const invalidPlan = await app.savePlan(['corn']);
       validPlan = await app.savePlan(['steak']);
-      app.database.execute({
+      app.database.executeStatement({
         sql: "UPDATE plans SET mode = 'x' WHERE id = ?",
         params: [invalidPlan.id],
       });
@@ -105,7 +106,7 @@ describe('storage', () => {
     it('does not delete the row when the list loads', () => {
       app.services.plans.loadNextPage();
       expect(app.services.plans.planCount.get()).toBe(2);
-      expect(app.database.execute({ sql: 'SELECT id FROM plans' })).toHaveLength(2);
+      expect(app.database.executeStatement({ sql: 'SELECT id FROM plans' })).toHaveLength(2);
     });
   });
 
@@ -119,10 +120,13 @@ describe('storage', () => {
       for (let index = 0; index < addedPlanCount; index++)
         trySavePlan(['corn'], { eatAt: '19:00' });
       await app.terminateProcess();
-      const execute = jest.fn(app.database.execute);
-      app.database.openDatabase = () => ({ execute, executeBatch: app.database.executeBatch });
+      const executeStatement = jest.fn(app.database.executeStatement);
+      app.database.openDatabase = () => ({
+        executeStatement,
+        executeBatch: app.database.executeBatch,
+      });
       await app.launchProcess();
-      return execute.mock.results.flatMap(({ value }) => value).length;
+      return executeStatement.mock.results.flatMap(({ value }) => value).length;
     }
     const rowCountWith20Plans = await countLaunchRows(20);
     expect(await countLaunchRows(40)).toBe(rowCountWith20Plans);

@@ -148,7 +148,7 @@ describe('advancing', () => {
   });
 
   it('can continue when the row of the current item is invalid', async () => {
-    app.database.execute({ sql: "UPDATE grill_items SET state = 'x'" });
+    app.database.executeStatement({ sql: "UPDATE grill_items SET state = 'x'" });
     await app.restartProcess();
     app.services.plans.runner.putOnNextSteps();
     expect(app.listGrillFoods()).toEqual(['salmon']);

@@ -12,9 +12,9 @@ function createDriverMock() {
 }
 
 it('opens although no earlier connection exists', () => {
-  expect(openNitroDatabase(createDriverMock()).execute({ sql: 'SELECT 1 AS id' })).toEqual([
-    { id: 1 },
-  ]);
+  expect(openNitroDatabase(createDriverMock()).executeStatement({ sql: 'SELECT 1 AS id' })).toEqual(
+    [{ id: 1 }],
+  );
 });
 
 it('omits an empty parameter list, for which the driver would skip the statement', () => {

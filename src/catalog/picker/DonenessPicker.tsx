@@ -12,7 +12,7 @@ import { getTargetTempC } from '../foodSafety';
 const CRUST_COLOR = '#6B3513';
 const COOKED_COLOR = '#A9806A';
 /** The centre's colour, and the share of the radius that has it. */
-const CENTRES: Record<Doneness, { color: string; extent: number }> = {
+const CENTER_GRADIENTS: Record<Doneness, { color: string; extent: number }> = {
   rare: { color: '#B81E32', extent: 0.7 },
   medium_rare: { color: '#DB4650', extent: 0.55 },
   medium: { color: '#E88585', extent: 0.4 },
@@ -22,7 +22,7 @@ const CENTRES: Record<Doneness, { color: string; extent: number }> = {
 
 function CrossSection({ doneness }: { doneness: Doneness }) {
   const gradientId = useId();
-  const { color, extent } = CENTRES[doneness];
+  const { color, extent } = CENTER_GRADIENTS[doneness];
   return (
     <Svg aria-hidden width={54} height={24}>
       <Defs>

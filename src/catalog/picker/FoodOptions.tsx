@@ -25,8 +25,8 @@ function getThicknessOptions(food: Food, units: Units) {
     .filter((thickness) => food.secondsPerSide[thickness] !== null)
     .map((value) => {
       const thicknessMm = food.thicknessMm[value];
-      const measure = thicknessMm === undefined ? '' : ` ${formatThickness(thicknessMm, units)}`;
-      return { value, label: THICKNESS_NAMES[value] + measure };
+      const sizeSuffix = thicknessMm === undefined ? '' : ` ${formatThickness(thicknessMm, units)}`;
+      return { value, label: THICKNESS_NAMES[value] + sizeSuffix };
     });
 }
 

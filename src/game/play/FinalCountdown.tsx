@@ -6,7 +6,7 @@ import { colors, radii } from '../../ui/theme';
 import { useRoundTick } from '../Game';
 import { FINAL_COUNTDOWN_SECONDS, getRemainingSeconds } from '../round/Round';
 
-const flash = {
+const flashAnimation = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.35 } },
   animationDuration: 900,
   animationFillMode: 'forwards',
@@ -19,7 +19,7 @@ export function FinalCountdown() {
   if (seconds > FINAL_COUNTDOWN_SECONDS) return null;
   return (
     <View testID="final-countdown" style={layout.decorativeLayer}>
-      <Animated.View key={seconds} style={[styles.rim, shouldAnimate && flash]} />
+      <Animated.View key={seconds} style={[styles.rim, shouldAnimate && flashAnimation]} />
     </View>
   );
 }

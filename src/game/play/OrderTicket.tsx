@@ -17,7 +17,7 @@ import { RoundTimeString } from './RoundTimeString';
 /** The size of a ticket and its margins at scale 1. */
 export const TICKET_SIZE = { width: 72, height: 104 };
 
-// The theme's due colours are too light for a paper ground.
+// The theme's due colours are too light for the ticket's light background.
 const URGENCY_COLORS = {
   low: { bar: '#23964F', paper: colors.textPrimary },
   medium: { bar: '#C97A00', paper: colors.textPrimary },
@@ -54,7 +54,7 @@ export const OrderTicket = memo(function OrderTicket({ order, scale, isDisabled 
   const textProps = { maxScale: 1, color: 'textOnAccent', isCentered: true } as const;
 
   return (
-    <Animated.View style={[styles.hanger, entryAnimation]}>
+    <Animated.View style={[styles.ticket, entryAnimation]}>
       <Pressable
         testID="game-order"
         disabled={isDisabled}
@@ -90,7 +90,7 @@ export const OrderTicket = memo(function OrderTicket({ order, scale, isDisabled 
 });
 
 const styles = StyleSheet.create({
-  hanger: { flex: 1, marginHorizontal: 2, transformOrigin: 'top' },
+  ticket: { flex: 1, marginHorizontal: 2, transformOrigin: 'top' },
   paper: {
     flex: 1,
     alignItems: 'center',

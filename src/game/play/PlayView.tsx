@@ -9,7 +9,7 @@ import { OrderRail } from './OrderRail';
 import { RoundControls } from './RoundControls';
 import { Scoreboard } from './Scoreboard';
 
-/** A shorter sidebar has no room for the score breakdown. */
+/** Below this screen height the score breakdown does not fit the sidebar. */
 const MIN_BREAKDOWN_HEIGHT = 700;
 
 /** The bell's height as a fraction of the screen's. */

@@ -11,7 +11,7 @@ export const MAX_ORDER_COUNT = 5;
 
 export interface Order extends Dish {
   id: number;
-  /** The position on the rail. It never changes, so a ticket does not move under a finger. */
+  /** The position on the rail. It never changes, so a ticket's touch target is stable. */
   slotIndex: number;
   /** In round time. */
   expiresAtMs: number;

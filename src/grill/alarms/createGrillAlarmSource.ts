@@ -46,11 +46,11 @@ export function createGrillAlarmSource({
   function getTakeOffAlarms(item: GrillItem): TakeOffAlarm[] {
     const restAlarms =
       item.restMs > 0 ? [{ delayMs: item.restMs, content: getContents(item).rested }] : [];
-    const next = successor.get();
-    if (next?.afterItemId !== item.id) return restAlarms;
+    const nextFood = successor.get();
+    if (nextFood?.afterItemId !== item.id) return restAlarms;
 
-    const contents = getContents(next.selection);
-    const timerFromZero = applyItemEvent(createItemTimer(next.cookTime, 0), 'START', 0);
+    const contents = getContents(nextFood.selection);
+    const timerFromZero = applyItemEvent(createItemTimer(nextFood.cookTime, 0), 'START', 0);
     const successorAlarms = projectAlarms('', timerFromZero).map(({ kind, fireAtMs }) => ({
       delayMs: fireAtMs,
       content: contents[kind],

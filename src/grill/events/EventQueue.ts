@@ -43,11 +43,11 @@ export function createEventQueue(core: Core, undo: Undo, sources: CookEventSourc
   }
 
   function confirmEvents(batch: QueuedEvent[]): void {
-    const confirmAll = () => batch.forEach((event) => event.onConfirm());
+    const confirmBatch = () => batch.forEach((event) => event.onConfirm());
     const undoVerb = batch[0] && EVENT_APPEARANCES[batch[0].kind].undoVerb;
     if (undoVerb && batch.length > 1)
-      undo.runUndoable(`${undoVerb} ${joinSubjects(batch)}`, confirmAll);
-    else core.storage.runTransaction(confirmAll);
+      undo.runUndoable(`${undoVerb} ${joinSubjects(batch)}`, confirmBatch);
+    else core.storage.runTransaction(confirmBatch);
   }
 
   for (const source of sources) source.subscribe(updateEvents);

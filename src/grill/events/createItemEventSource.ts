@@ -15,8 +15,8 @@ export function createItemEventSource(
   function getItemEvent(item: GrillItem): CookEvent {
     const { id, state } = item;
     const food = catalog.getFood(item.foodId);
-    const base = { id, itemId: id, subject: catalog.getName(item), artId: food.artId };
-    const takeOff = {
+    const commonFields = { id, itemId: id, subject: catalog.getName(item), artId: food.artId };
+    const takeOffFields = {
       hint: getTakeOffHint(item, food, settings.units.get()),
       safetyHint: isHighRisk(food)
         ? getReadyCheck(food, item.doneness, settings.units.get())
@@ -25,15 +25,30 @@ export function createItemEventSource(
     };
 
     if (state === 'placed')
-      return { ...base, kind: 'start', dueAtMs: null, onConfirm: () => items.startItem(id) };
+      return {
+        ...commonFields,
+        kind: 'start',
+        dueAtMs: null,
+        onConfirm: () => items.startItem(id),
+      };
     if (state === 'paused')
-      return { ...base, kind: 'resume', dueAtMs: null, onConfirm: () => items.resumeItem(id) };
+      return {
+        ...commonFields,
+        kind: 'resume',
+        dueAtMs: null,
+        onConfirm: () => items.resumeItem(id),
+      };
     if (state === 'overdone')
-      return { ...base, ...takeOff, kind: 'overdone', dueAtMs: getOverdoneAtMs(item) };
+      return {
+        ...commonFields,
+        ...takeOffFields,
+        kind: 'overdone',
+        dueAtMs: getOverdoneAtMs(item),
+      };
     if (isLastSide(item))
-      return { ...base, ...takeOff, kind: 'take_off', dueAtMs: getSideEndMs(item) };
+      return { ...commonFields, ...takeOffFields, kind: 'take_off', dueAtMs: getSideEndMs(item) };
     return {
-      ...base,
+      ...commonFields,
       kind: 'flip',
       dueAtMs: getSideEndMs(item),
       onConfirm: () => items.flipItem(id),

@@ -10,7 +10,7 @@ import type { Stage } from '../timer/doneness';
 import { useFlipStyle } from './useFlipStyle';
 
 /** The opacity of the cooked bitmap. The visible face is seared only once it has been flipped. */
-const BROWNING: Record<Stage, { unflipped: number; flipped: number }> = {
+const COOKED_OPACITIES: Record<Stage, { unflipped: number; flipped: number }> = {
   raw: { unflipped: 0, flipped: 0.6 },
   searing: { unflipped: 0.1, flipped: 0.9 },
   cooking: { unflipped: 0.2, flipped: 1 },
@@ -20,7 +20,7 @@ const BROWNING: Record<Stage, { unflipped: number; flipped: number }> = {
 
 const EFFECT_SCALE = 1.8;
 
-const drop = {
+const dropAnimation = {
   animationName: {
     from: { opacity: 0, transform: [{ scale: 1.6 }] },
     to: { opacity: 1, transform: [{ scale: 1 }] },
@@ -41,12 +41,12 @@ interface Props {
 
 /** A food's illustration as it cooks. */
 export function CookingFood({ artId, width, stage, flips, isNew = false }: Props) {
-  const [initial] = useState({ flips, isNew });
+  const [initialProps] = useState({ flips, isNew });
   const isMotionAllowed = !useReducedMotion();
-  const hasFlipped = flips > initial.flips;
-  const isDropping = initial.isNew && !hasFlipped;
+  const hasFlipped = flips > initialProps.flips;
+  const isDropping = initialProps.isNew && !hasFlipped;
   // The drop waits until the picker above the grate has closed.
-  const dropStyle = useHasAppeared() ? drop : styles.hidden;
+  const dropStyle = useHasAppeared() ? dropAnimation : styles.hidden;
   const flipStyle = useFlipStyle(flips);
   const height = width / FOOD_ASPECT_RATIO;
   const effectSize = width * EFFECT_SCALE;
@@ -56,7 +56,7 @@ export function CookingFood({ artId, width, stage, flips, isNew = false }: Props
     left: (width - effectSize) / 2,
     top: (height - effectSize) / 2,
   };
-  const opacity = BROWNING[stage][flips > 0 ? 'flipped' : 'unflipped'];
+  const opacity = COOKED_OPACITIES[stage][flips > 0 ? 'flipped' : 'unflipped'];
 
   return (
     <View style={[styles.food, { width, height }]}>

@@ -69,25 +69,25 @@ export function ItemActions({ item, isSingleRow }: { item: GrillItem; isSingleRo
   const resume = { label: 'Resume', icon: Play, onPress: () => items.resumeItem(item.id) };
   const extend = { label: '+1 min', icon: ClockPlus, onPress: () => items.extendItem(item.id) };
   const takeOff = { label: 'Took it off', icon: Check, onPress: () => items.takeOffItem(item.id) };
-  const { main, others }: { main: ItemAction; others: ItemAction[] } = {
-    placed: { main: start, others: [] },
-    cooking: { main: flip, others: [pause, extend, takeOff] },
-    flip_due: { main: flip, others: [pause, extend, takeOff] },
-    paused: { main: resume, others: [extend, takeOff] },
-    ready: { main: takeOff, others: [pause, extend] },
-    overdone: { main: takeOff, others: [extend] },
+  const { mainAction, otherActions }: { mainAction: ItemAction; otherActions: ItemAction[] } = {
+    placed: { mainAction: start, otherActions: [] },
+    cooking: { mainAction: flip, otherActions: [pause, extend, takeOff] },
+    flip_due: { mainAction: flip, otherActions: [pause, extend, takeOff] },
+    paused: { mainAction: resume, otherActions: [extend, takeOff] },
+    ready: { mainAction: takeOff, otherActions: [pause, extend] },
+    overdone: { mainAction: takeOff, otherActions: [extend] },
   }[item.state];
 
   return (
     <View style={[layout.actionRow, !isSingleRow && styles.stacked]}>
       <View style={[styles.tiles, isSingleRow && layout.fill]}>
-        {others.map((action) => (
+        {otherActions.map((action) => (
           <ActionTile key={action.label} {...action} />
         ))}
         <ActionTile label="Remove" icon={Trash} color="danger" onPress={confirmRemoval} />
       </View>
       <Button
-        {...main}
+        {...mainAction}
         variant={MAIN_BUTTON_VARIANTS[item.state]}
         style={isSingleRow && styles.mainInRow}
       />

@@ -19,11 +19,11 @@ interface Props {
 function ProgressRing({ item, diameter }: Props) {
   const fraction = useTick((nowMs) => getSideProgress(item, nowMs));
   const runningColor = item.state === 'paused' ? 'textSecondary' : 'accent';
-  const centre = diameter / 2;
+  const center = diameter / 2;
   const circle = {
-    cx: centre,
-    cy: centre,
-    r: centre - STROKE_WIDTH / 2,
+    cx: center,
+    cy: center,
+    r: center - STROKE_WIDTH / 2,
     strokeWidth: STROKE_WIDTH,
   };
   const circumference = 2 * Math.PI * circle.r;
@@ -37,7 +37,7 @@ function ProgressRing({ item, diameter }: Props) {
           stroke={colors[DUE_APPEARANCES[item.state]?.color ?? runningColor]}
           strokeLinecap="round"
           strokeDasharray={[circumference * fraction, circumference]}
-          transform={`rotate(-90 ${centre} ${centre})`}
+          transform={`rotate(-90 ${center} ${center})`}
         />
       )}
     </Svg>

@@ -49,7 +49,7 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
     openScreen('planStep', {});
   }
 
-  function revealAddedStep(): void {
+  function scrollToAddedStep(): void {
     if (hasAddedStep && !hasErrors(errors)) scrollRef.current?.scrollToEnd();
   }
 
@@ -67,7 +67,7 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
     style: layout.fill,
     contentContainerStyle: styles.content,
   } as const;
-  const fields = (
+  const formFields = (
     <>
       <TextField
         testID="plan-name"
@@ -103,7 +103,7 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
     <View style={styles.columns}>
       {isTwoColumn && (
         <ScrollView {...scrollProps}>
-          {fields}
+          {formFields}
           {hasBoard && (
             <View style={styles.board}>
               <ServingBoard
@@ -115,8 +115,12 @@ export function PlanForm({ draft, onPickTime }: { draft: Plan; onPickTime: () =>
         </ScrollView>
       )}
       <View style={layout.fill}>
-        <Animated.ScrollView ref={scrollRef} onContentSizeChange={revealAddedStep} {...scrollProps}>
-          {!isTwoColumn && fields}
+        <Animated.ScrollView
+          ref={scrollRef}
+          onContentSizeChange={scrollToAddedStep}
+          {...scrollProps}
+        >
+          {!isTwoColumn && formFields}
           <StepList
             mode={draft.mode}
             steps={steps}

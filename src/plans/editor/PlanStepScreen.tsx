@@ -15,7 +15,7 @@ export function PlanStepScreen({ stepId }: RouteParams['planStep']) {
   const { editor } = usePlans();
   const { closeScreen } = useNavigator();
   const [initialStep] = useState(() => editor.draft.get()?.steps.find(({ id }) => id === stepId));
-  // The id is fixed, so that a second tap while the screen slides away adds no second step.
+  // The id is fixed, so that a second tap during the closing transition adds no second step.
   const [id] = useState(() => stepId ?? generateUuid());
   const [restMinutesByFoodId, setRestMinutesByFoodId] = useState(
     initialStep ? { [initialStep.foodId]: initialStep.restMinutes } : {},

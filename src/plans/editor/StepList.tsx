@@ -65,7 +65,7 @@ export function StepList({ mode, steps, startAtMs, error, scrollRef }: Props) {
   const appearanceCount = useAppearanceCount();
   const { entries, dinnerAtMs } = computeSchedule(mode, steps);
   const durationMs = computeDurationMs(mode, steps);
-  const spareMs = durationMs - dinnerAtMs;
+  const slackMs = durationMs - dinnerAtMs;
   const summary = joinDetails(formatCount(steps.length, 'step'), formatMinutes(durationMs));
 
   return (
@@ -109,8 +109,8 @@ export function StepList({ mode, steps, startAtMs, error, scrollRef }: Props) {
       {steps.length >= MAX_STEP_COUNT && (
         <Hint>{`A plan holds up to ${MAX_STEP_COUNT} steps.`}</Hint>
       )}
-      {spareMs > 0 && (
-        <Hint>{`Food rests while the next step cooks, so you’ll have ${formatMinutes(spareMs)} to spare.`}</Hint>
+      {slackMs > 0 && (
+        <Hint>{`Food rests while the next step cooks, so you’ll have ${formatMinutes(slackMs)} to spare.`}</Hint>
       )}
     </>
   );

@@ -74,15 +74,15 @@ export function createPlanReminders(dependencies: Dependencies) {
   const activeReminders = deriveStore([upcomingReminders, dismissals, runner], () =>
     upcomingReminders.get().filter(isActive),
   );
-  const getNearAtWallMs = ({ dueAtWallMs }: Reminder) => dueAtWallMs - EVENT_LEAD_TIME_MS;
-  const getNearReminders = () =>
-    activeReminders.get().filter((reminder) => getNearAtWallMs(reminder) <= clock.getWallMs());
+  const getVisibleAtWallMs = ({ dueAtWallMs }: Reminder) => dueAtWallMs - EVENT_LEAD_TIME_MS;
+  const getVisibleReminders = () =>
+    activeReminders.get().filter((reminder) => getVisibleAtWallMs(reminder) <= clock.getWallMs());
 
   function scheduleNextDeadline(): void {
     timer.scheduleEarliest(
       upcomingReminders
         .get()
-        .flatMap((reminder) => [getNearAtWallMs(reminder), reminder.expiresAtWallMs])
+        .flatMap((reminder) => [getVisibleAtWallMs(reminder), reminder.expiresAtWallMs])
         .filter((wallMs) => wallMs > clock.getWallMs())
         .map(clock.toTimerMs),
     );
@@ -120,7 +120,7 @@ export function createPlanReminders(dependencies: Dependencies) {
   );
 
   const eventSource: CookEventSource = deriveStore([activeReminders], () =>
-    getNearReminders().map((reminder) => ({
+    getVisibleReminders().map((reminder) => ({
       id: reminder.id,
       kind: reminder.kind,
       subject: reminder.plan.name,
@@ -133,7 +133,7 @@ export function createPlanReminders(dependencies: Dependencies) {
   // Starting the preheat from the empty grate also means that the grill is lit.
   grill.preheat.isActive.subscribe(() => {
     if (!grill.preheat.isActive.get()) return;
-    for (const reminder of getNearReminders())
+    for (const reminder of getVisibleReminders())
       if (reminder.kind === 'light_grill') dismissReminder(reminder);
   });
   runner.subscribe(dismissSupersededReminders);

@@ -15,14 +15,14 @@ export function NextStepCard({ run }: { run: PlanRun }) {
   const catalog = useCatalog();
   const isLargeText = useIsLargeText();
   const [step] = getNextSteps(run);
-  const picture = step ? (
+  const illustration = step ? (
     <FoodImage artId={catalog.getFood(step.foodId).artId} appearance="raw" width={64} />
   ) : (
     <Utensils size={28} color={colors.accent} />
   );
   return (
     <View accessible testID="next-step" style={[layout.row, layout.card, styles.card]}>
-      {!isLargeText && picture}
+      {!isLargeText && illustration}
       <View style={layout.fill}>
         <SectionLabel>{step ? 'Next on' : 'Last step'}</SectionLabel>
         <Text variant="label" maxScale={1.5}>

@@ -33,7 +33,7 @@ export function createPlanRunner(core: Core, catalog: Catalog, { items, undo }: 
 
   /** Deletes the run. The timers of its food keep running. */
   function closeRun(): void {
-    undo.withdrawOffer();
+    undo.invalidateUndo();
     storage.runTransaction(() => {
       for (const { id } of runRows.get()) runRows.deleteRow(id);
       for (const { id } of stepRows.get()) stepRows.deleteRow(id);

@@ -41,7 +41,7 @@ export function RunActions({ mode, item, event, performAction }: Props) {
     );
   }
 
-  // In a `together` run, a prominent button would invite taking food off too early.
+  // In a `together` run, a prominent button would suggest that the item is ready.
   const isMainAction = mode === 'sequential' && item.state === 'cooking';
   const bindAction = (action: (itemId: string) => void) => () =>
     performAction(() => action(item.id));

@@ -17,8 +17,8 @@ import { RunHeader } from './RunHeader';
 import { RunTimeline } from './RunTimeline';
 import { ItemTimerDisplay, PutOnTimerDisplay } from './timerDisplays';
 
-/** The share of the scroll view above the timeline. A `together` run keeps the timeline in sight. */
-const STAGE_FRACTIONS = { sequential: 1, together: 0.56 };
+/** The share of the scroll view above the timeline. A `together` run keeps the timeline visible. */
+const TIMER_PANE_FRACTIONS = { sequential: 1, together: 0.56 };
 
 interface Props {
   run: PlanRun;
@@ -34,13 +34,13 @@ export function RunningPlan({ run, performAction }: Props) {
   );
   const item = useItem(event?.itemId ?? null);
 
-  const stage = (
+  const timerPane = (
     <>
       <RunGrate run={run} />
       {item ? <ItemTimerDisplay item={item} /> : <PutOnTimerDisplay run={run} event={event} />}
     </>
   );
-  const minHeight = isTwoColumn ? 0 : (viewportSize?.height ?? 0) * STAGE_FRACTIONS[run.mode];
+  const minHeight = isTwoColumn ? 0 : (viewportSize?.height ?? 0) * TIMER_PANE_FRACTIONS[run.mode];
 
   return (
     <Screen isFullWidth={isTwoColumn}>
@@ -48,7 +48,7 @@ export function RunningPlan({ run, performAction }: Props) {
         {isTwoColumn && (
           <View style={layout.fill}>
             <RunHeader run={run} item={item} />
-            <View style={[layout.fill, styles.content, styles.stageColumn]}>{stage}</View>
+            <View style={[layout.fill, styles.content, styles.timerColumn]}>{timerPane}</View>
           </View>
         )}
         <View style={[layout.fill, isTwoColumn && styles.sideColumn]}>
@@ -56,7 +56,7 @@ export function RunningPlan({ run, performAction }: Props) {
           <ScrollView tabIndex={0} onLayout={handleLayout} contentContainerStyle={styles.content}>
             <View style={[styles.section, { minHeight }]}>
               <AlarmNotice />
-              {!isTwoColumn && stage}
+              {!isTwoColumn && timerPane}
               {run.mode === 'sequential' && <RestCountdowns run={run} />}
               {run.mode === 'sequential' && <NextStepCard run={run} />}
             </View>
@@ -74,7 +74,7 @@ export function RunningPlan({ run, performAction }: Props) {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  stageColumn: { paddingBottom: 12 },
+  timerColumn: { paddingBottom: 12 },
   sideColumn: { maxWidth: 440, paddingTop: 8 },
   content: { gap: 12, paddingHorizontal: 16 },
   section: { gap: 8 },

@@ -17,7 +17,7 @@ export interface Spec extends TurboModule {
 
   /**
    * Replaces and persists the schedule (JSON of `NativeAlarmSchedule`). Resolves with the ids of
-   * the alarms that the system alarm clock accepted: AlarmManager on Android, AlarmKit on iOS.
+   * the alarms that AlarmKit accepted on iOS, and of all future alarms on Android.
    */
   setAlarmSchedule(scheduleJson: string): Promise<string[]>;
   /** Resolves with JSON of `AlarmDelivery[]` and removes those notifications. */

@@ -44,7 +44,7 @@ export function DistanceBody({ batch }: { batch: EventBatch }) {
           color="textPrimary"
         />
       )}
-      <View style={styles.aside}>
+      <View style={styles.actionColumn}>
         <EventIllustration event={event} />
         {!isLandscape && <AlarmButtons batch={batch} />}
         {hasButton && (
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
   landscapeBody: { flexDirection: 'row' },
   // With a width of 0, useLayoutSize would keep the illustration's previous size.
-  aside: { flex: 1, minWidth: 1, alignSelf: 'stretch', gap: 8, pointerEvents: 'box-none' },
+  actionColumn: { flex: 1, minWidth: 1, alignSelf: 'stretch', gap: 8, pointerEvents: 'box-none' },
 });

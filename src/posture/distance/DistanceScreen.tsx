@@ -13,7 +13,7 @@ import { useDistanceLayout } from './useDistanceLayout';
 import { useSelectedBatch } from './useSelectedBatch';
 import { useTentLifecycle } from './useTentLifecycle';
 
-/** The next event, large enough to read from across a garden. */
+/** The next event, large enough to read from several metres. */
 export function DistanceScreen({ isOpenedByPosture = false }: RouteParams['distance']) {
   const { wakeLock } = useCore();
   const { padding } = useDistanceLayout();

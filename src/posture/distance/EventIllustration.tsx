@@ -10,7 +10,7 @@ import { useLayoutSize } from '../../ui/useLayoutSize';
 
 const MIN_WIDTH = 88;
 
-function Picture({ event, width }: { event: QueuedEvent; width: number }) {
+function Illustration({ event, width }: { event: QueuedEvent; width: number }) {
   const item = useItem(event.itemId ?? null);
   // The key prevents a flip animation when another item is selected.
   if (item) return <ItemFood key={item.id} item={item} width={width} />;
@@ -26,7 +26,7 @@ export function EventIllustration({ event }: { event: QueuedEvent }) {
   return (
     <View aria-hidden onLayout={handleLayout} style={styles.area}>
       <View style={[layout.decorativeLayer, layout.centered]}>
-        {width >= MIN_WIDTH && <Picture event={event} width={width} />}
+        {width >= MIN_WIDTH && <Illustration event={event} width={width} />}
       </View>
     </View>
   );

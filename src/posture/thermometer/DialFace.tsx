@@ -28,7 +28,7 @@ interface Props {
 export const DialFace = memo(function DialFace({ diameter, units, targetAngle }: Props) {
   const ticks = listDialTicks(units);
   const majorTicks = ticks.filter(({ isMajor }) => isMajor);
-  const labelledTicks = ticks.filter(({ hasLabel }) => hasLabel);
+  const labeledTicks = ticks.filter(({ hasLabel }) => hasLabel);
   const size = { width: diameter, height: diameter };
   return (
     <>
@@ -47,7 +47,7 @@ export const DialFace = memo(function DialFace({ diameter, units, targetAngle }:
           stroke={colors.textOnAccent}
           strokeWidth={1.8}
         />
-        {labelledTicks.map(({ temperature, angle }) => {
+        {labeledTicks.map(({ temperature, angle }) => {
           const { x, y } = getDialPoint(angle, LABEL_RADIUS);
           return (
             <SvgText

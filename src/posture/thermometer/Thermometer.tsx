@@ -15,11 +15,11 @@ import { useHottestItem } from './useHottestItem';
 /** A dial for the hottest item's estimate, with a green mark at its target. */
 export function Thermometer({ diameter }: { diameter: number }) {
   const units = useUnits();
-  const hottest = useHottestItem();
+  const hottestItem = useHottestItem();
   const scale = diameter / DIAL_SIDE;
   const getAngle = (celsius: number) => getDialAngle(convertTemperature(celsius, units), units);
-  const description = hottest
-    ? `${hottest.foodName}, estimated ${formatTemperature(hottest.tempC, units)}, target ${formatTemperature(hottest.targetTempC, units)}`
+  const description = hottestItem
+    ? `${hottestItem.foodName}, estimated ${formatTemperature(hottestItem.tempC, units)}, target ${formatTemperature(hottestItem.targetTempC, units)}`
     : 'no food on the grill';
 
   return (
@@ -33,11 +33,11 @@ export function Thermometer({ diameter }: { diameter: number }) {
       <DialFace
         diameter={diameter}
         units={units}
-        targetAngle={hottest && getAngle(hottest.targetTempC)}
+        targetAngle={hottestItem && getAngle(hottestItem.targetTempC)}
       />
       <View style={styles.reading}>
         <Text variant="title" size={32 * scale} maxScale={1} color="textOnAccent" isCentered>
-          {hottest ? formatDegrees(hottest.tempC, units) : '– –'}
+          {hottestItem ? formatDegrees(hottestItem.tempC, units) : '– –'}
         </Text>
         <Text
           variant="smallLabel"
@@ -48,10 +48,10 @@ export function Thermometer({ diameter }: { diameter: number }) {
           numberOfLines={1}
           style={{ marginTop: -2 * scale }}
         >
-          {hottest?.foodName ?? 'No food on'}
+          {hottestItem?.foodName ?? 'No food on'}
         </Text>
       </View>
-      <Needle diameter={diameter} angle={hottest ? getAngle(hottest.tempC) : REST_ANGLE} />
+      <Needle diameter={diameter} angle={hottestItem ? getAngle(hottestItem.tempC) : REST_ANGLE} />
     </View>
   );
 }

@@ -21,7 +21,9 @@ export function useHottestItem() {
     return { index: tempsC.indexOf(tempC), tempC };
   }
 
-  const hottest = candidates[useTick((nowMs) => findMaximum(nowMs).index)];
+  const hottestItem = candidates[useTick((nowMs) => findMaximum(nowMs).index)];
   const tempC = useTick((nowMs) => Math.round(findMaximum(nowMs).tempC));
-  return hottest ? { foodName: hottest.foodName, targetTempC: hottest.targetTempC, tempC } : null;
+  return hottestItem
+    ? { foodName: hottestItem.foodName, targetTempC: hottestItem.targetTempC, tempC }
+    : null;
 }

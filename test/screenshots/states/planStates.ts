@@ -6,7 +6,7 @@ import {
   runPlan,
   seedPlans,
   SUPPER,
-  tapAfter,
+  tapButtonAfterSeconds,
 } from '../../plans/planPages';
 import { TWELVE_FOOD_IDS } from '../../support/foodIds';
 import type { ScreenStates } from '../ScreenState';
@@ -46,17 +46,17 @@ async function seedRevokedPlan(app) {
 }
 
 const cookStep = (sideSeconds) => async (app) => {
-  await tapAfter(app, sideSeconds, 'Flip');
-  await tapAfter(app, sideSeconds, 'Took it off');
+  await tapButtonAfterSeconds(app, sideSeconds, 'Flip');
+  await tapButtonAfterSeconds(app, sideSeconds, 'Took it off');
 };
 
 /** Follows the cookout until the steak has gone on. */
 async function putThreeFoodsOn(app) {
   await runCookout(app);
-  await tapAfter(app, 6000, 'It’s on');
-  await tapAfter(app, 180, 'It’s on');
-  await tapAfter(app, 120, 'Flip');
-  await tapAfter(app, 120, 'It’s on');
+  await tapButtonAfterSeconds(app, 6000, 'It’s on');
+  await tapButtonAfterSeconds(app, 180, 'It’s on');
+  await tapButtonAfterSeconds(app, 120, 'Flip');
+  await tapButtonAfterSeconds(app, 120, 'It’s on');
 }
 
 export const planStates: ScreenStates = {
