@@ -4,9 +4,18 @@ import { useAlarms } from './Alarms';
 import { useIsRinging } from './useIsRinging';
 
 /** Renders nothing unless an alarm is ringing. */
-export function SilenceButton(appearance: ButtonAppearance) {
+export function SilenceButton({
+  onSilenced,
+  ...appearance
+}: ButtonAppearance & { onSilenced?: () => void }) {
   const { silenceAlarms } = useAlarms();
   const isRinging = useIsRinging();
   if (!isRinging) return null;
-  return <Button label="Silence" icon={BellOff} onPress={silenceAlarms} {...appearance} />;
+
+  function handlePress(): void {
+    silenceAlarms();
+    onSilenced?.();
+  }
+
+  return <Button label="Silence" icon={BellOff} onPress={handlePress} {...appearance} />;
 }

@@ -1,4 +1,4 @@
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Wraps an action whose button changes meaning after a tap, so that a double tap runs it once. */
 export function throttleTaps<Args extends unknown[]>(

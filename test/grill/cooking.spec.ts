@@ -177,3 +177,30 @@ test.describe('with a steak cooking', () => {
     await expect(app.getButton('Silence')).toBeVisible();
   });
 });
+
+test.describe('with a ready item, a double tap', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openApp();
+    await app.startFoods(['steak']);
+    await app.skipSeconds(240);
+    await app.tapButton('Flipped');
+    await app.skipSeconds(240);
+  });
+
+  test('on +1 min in the Item Sheet adds two minutes', async ({ app }) => {
+    await app.cards.click();
+    await app.getButton('+1 min').dblclick();
+    await expect(app.screen.getByRole('timer')).toHaveText('2:00');
+  });
+
+  test('on Silence does not extend the item', async ({ app }) => {
+    await app.getButton('Silence').dblclick();
+    await expect(app.getButton('Silence')).toBeHidden();
+    await expect(app.cards).toHaveText([/Steak\s*READY/]);
+  });
+
+  test('on +1 min on Home starts no other food', async ({ app }) => {
+    await app.getButton('+1 min for Steak').dblclick();
+    await expect(app.cards).toHaveText([/Steak\s*1:00/]);
+  });
+});

@@ -3,17 +3,27 @@ import { useGrill } from '../Grill';
 import { joinSubjects } from './eventAppearances';
 import type { EventBatch } from './EventBatch';
 
+interface Props extends ButtonAppearance {
+  batch: EventBatch;
+  onExtended?: () => void;
+}
+
 /** "+1 min" for every due item of `batch`. Renders nothing when it has none. */
-export function ExtendButton({ batch, ...appearance }: ButtonAppearance & { batch: EventBatch }) {
+export function ExtendButton({ batch, onExtended, ...appearance }: Props) {
   const { extendItem } = useGrill().items;
   const dueItemIds = batch.filter(({ isDue }) => isDue).flatMap(({ itemId }) => itemId ?? []);
   if (dueItemIds.length === 0) return null;
+
+  function extendItems(): void {
+    dueItemIds.forEach(extendItem);
+    onExtended?.();
+  }
 
   return (
     <Button
       label="+1 min"
       accessibilityLabel={`+1 min for ${joinSubjects(batch)}`}
-      onPress={() => dueItemIds.forEach(extendItem)}
+      onPress={extendItems}
       {...appearance}
     />
   );

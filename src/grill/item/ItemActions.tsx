@@ -21,6 +21,7 @@ interface ItemAction {
   label: string;
   icon: LucideIcon;
   onPress: () => void;
+  isDisabled?: boolean;
 }
 
 const MAIN_BUTTON_VARIANTS = {
@@ -32,14 +33,19 @@ const MAIN_BUTTON_VARIANTS = {
   overdone: 'danger',
 } as const;
 
+function disableAction(action: ItemAction): ItemAction {
+  return { ...action, isDisabled: true };
+}
+
 function ActionTile({
   label,
   icon: Icon,
   onPress,
+  isDisabled,
   color = 'textPrimary',
 }: ItemAction & { color?: ColorName }) {
   return (
-    <Pressable onPress={onPress} style={styles.tile}>
+    <Pressable disabled={isDisabled} onPress={onPress} style={styles.tile}>
       <Icon size={22} color={colors[color]} />
       <Text variant="smallLabel" size={13} maxScale={1.2} color={color} isCentered>
         {label}
@@ -48,7 +54,7 @@ function ActionTile({
   );
 }
 
-/** The buttons for the actions that the item's state accepts. */
+/** An item's buttons. Those that its state does not accept are disabled. */
 export function ItemActions({ item, isSingleRow }: { item: GrillItem; isSingleRow: boolean }) {
   const { items } = useGrill();
   const showDialog = useShowDialog();
@@ -69,13 +75,17 @@ export function ItemActions({ item, isSingleRow }: { item: GrillItem; isSingleRo
   const resume = { label: 'Resume', icon: Play, onPress: () => items.resumeItem(item.id) };
   const extend = { label: '+1 min', icon: ClockPlus, onPress: () => items.extendItem(item.id) };
   const takeOff = { label: 'Took it off', icon: Check, onPress: () => items.takeOffItem(item.id) };
-  const { mainAction, otherActions }: { mainAction: ItemAction; otherActions: ItemAction[] } = {
-    placed: { mainAction: start, otherActions: [] },
+  // Every state has as many tiles, so that a second tap on "+1 min" cannot hit another action.
+  const { mainAction, otherActions } = {
+    placed: { mainAction: start, otherActions: [pause, extend, takeOff].map(disableAction) },
     cooking: { mainAction: flip, otherActions: [pause, extend, takeOff] },
     flip_due: { mainAction: flip, otherActions: [pause, extend, takeOff] },
-    paused: { mainAction: resume, otherActions: [extend, takeOff] },
-    ready: { mainAction: takeOff, otherActions: [pause, extend] },
-    overdone: { mainAction: takeOff, otherActions: [extend] },
+    paused: { mainAction: resume, otherActions: [disableAction(pause), extend, takeOff] },
+    ready: { mainAction: takeOff, otherActions: [pause, extend, disableAction(flip)] },
+    overdone: {
+      mainAction: takeOff,
+      otherActions: [disableAction(pause), extend, disableAction(flip)],
+    },
   }[item.state];
 
   return (
