@@ -193,6 +193,11 @@ test.describe('with a ready item, a double tap', () => {
     await expect(app.screen.getByRole('timer')).toHaveText('2:00');
   });
 
+  test('on Took it off starts no other food', async ({ app }) => {
+    await app.getButton('Took it off').dblclick();
+    await expect(app.getText('Tap + to put food on the grill')).toBeVisible();
+  });
+
   test('on Silence does not extend the item', async ({ app }) => {
     await app.getButton('Silence').dblclick();
     await expect(app.getButton('Silence')).toBeHidden();

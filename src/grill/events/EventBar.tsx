@@ -26,12 +26,13 @@ interface Props {
   events: QueuedEvent[];
   /** A further button, before the main one. */
   accessory?: ReactNode;
+  onConfirmed?: () => void;
   testID: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Counts down to an event, and once it is due confirms it in one tap. */
-export function EventBar({ event, events, accessory, testID, style }: Props) {
+export function EventBar({ event, events, accessory, onConfirmed, testID, style }: Props) {
   const { confirmEvents } = useEventQueue();
   const { color, confirmLabel } = EVENT_APPEARANCES[event.kind];
   const batch = getEventBatch(events, event);
@@ -39,6 +40,11 @@ export function EventBar({ event, events, accessory, testID, style }: Props) {
   const followingEvent = events.find((other) => !batch.includes(other));
   const hint = joinHints(batch);
   const detailProps = { variant: 'smallLabel', size: 13, maxScale: 1.2 } as const;
+
+  function confirmBatch(): void {
+    confirmEvents(batch);
+    onConfirmed?.();
+  }
 
   return (
     <View
@@ -68,7 +74,7 @@ export function EventBar({ event, events, accessory, testID, style }: Props) {
         {accessory}
         {isActionable(event) ? (
           <Pressable
-            onPress={() => confirmEvents(batch)}
+            onPress={confirmBatch}
             style={[layout.centered, styles.button, event.isDue && styles.dueButton]}
           >
             <Text variant="label" maxScale={1.1} color={event.isDue ? color : 'textOnAccent'}>

@@ -3,6 +3,7 @@ import { useStore } from '../../core/Store';
 import { layout } from '../../ui/layout';
 import { useHasSidebar } from '../../ui/sidebar';
 import { useIsLargeText } from '../../ui/typography';
+import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard';
 import { EventBar } from '../events/EventBar';
 import { useEventQueue } from '../events/EventQueue';
 import { AddFoodButton } from './AddFoodButton';
@@ -14,6 +15,7 @@ import { StripWithAddButton } from './StripWithAddButton';
 export function GrillControls() {
   const events = useStore(useEventQueue());
   const [nextEvent] = events;
+  const { guardOverlay, startGuard } = useDoubleTapGuard();
   const isLargeText = useIsLargeText();
   const hasSidebar = useHasSidebar();
   const needsFullWidthBar = nextEvent !== undefined && (isLargeText || hasSidebar);
@@ -26,9 +28,18 @@ export function GrillControls() {
       )}
       <View style={styles.mainRow}>
         {nextEvent ? (
-          <EventBar testID="next-action" event={nextEvent} events={events} style={layout.fill} />
+          <EventBar
+            testID="next-action"
+            event={nextEvent}
+            events={events}
+            onConfirmed={startGuard}
+            style={layout.fill}
+          />
         ) : (
-          <QuickStartButtons appearance="tile" />
+          <View style={[layout.fill, styles.mainRow]}>
+            <QuickStartButtons appearance="tile" />
+            {guardOverlay}
+          </View>
         )}
         {!needsFullWidthBar && <AddFoodButton />}
       </View>

@@ -1,11 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { SilenceButton } from '../../alarms/SilenceButton';
 import { useIsRinging } from '../../alarms/useIsRinging';
-import { useCore } from '../../core/Core';
 import { useStore } from '../../core/Store';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../core/throttleTaps';
 import { radii } from '../../ui/theme';
+import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard';
 import { groupEvents } from '../events/EventBatch';
 import { useEventQueue } from '../events/EventQueue';
 import { ExtendButton } from '../events/ExtendButton';
@@ -22,7 +21,6 @@ export function GrillStrip({
   style?: ViewStyle;
 }) {
   const [nextBatch] = groupEvents(useStore(useEventQueue()));
-  const { clock } = useCore();
   const { restingItems } = useGrill();
   const isRinging = useIsRinging();
   const latestRestingFirst = [...useStore(restingItems)].sort(
@@ -30,18 +28,12 @@ export function GrillStrip({
   );
   const hasDueItem = nextBatch?.some(({ isDue, itemId }) => isDue && itemId !== undefined);
   const buttonAppearance = { variant: 'secondary', isCompact: true, style: styles.button } as const;
-  const [isIgnoringTaps, setIsIgnoringTaps] = useState(false);
+  const { guardOverlay, startGuard } = useDoubleTapGuard();
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     if (isRinging) scrollRef.current?.scrollTo({ x: 0 });
   }, [isRinging]);
-
-  // Silence and +1 min unmount on a tap, so a double tap would also press the control after them.
-  function ignoreSecondTap(): void {
-    setIsIgnoringTaps(true);
-    clock.scheduleTimeout(() => setIsIgnoringTaps(false), DOUBLE_TAP_INTERVAL_MS);
-  }
 
   if (!isRinging && !hasDueItem && latestRestingFirst.length === 0 && !hasQuickStart) return null;
   return (
@@ -52,15 +44,15 @@ export function GrillStrip({
       style={[styles.strip, style]}
       contentContainerStyle={styles.stripContent}
     >
-      <SilenceButton onSilenced={ignoreSecondTap} {...buttonAppearance} />
+      <SilenceButton onSilenced={startGuard} {...buttonAppearance} />
       {nextBatch && (
-        <ExtendButton batch={nextBatch} onExtended={ignoreSecondTap} {...buttonAppearance} />
+        <ExtendButton batch={nextBatch} onExtended={startGuard} {...buttonAppearance} />
       )}
       {latestRestingFirst.map((item) => (
         <RestingChip key={item.id} item={item} />
       ))}
       {hasQuickStart && <QuickStartButtons appearance="chip" />}
-      {isIgnoringTaps && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {guardOverlay}
     </ScrollView>
   );
 }
