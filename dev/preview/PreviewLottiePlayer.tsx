@@ -1,23 +1,18 @@
-import {
-  type DotLottie,
-  DotLottieReact,
-  type DotLottieWorker,
-  DotLottieWorkerReact,
-  setWasmUrl,
-} from '@lottiefiles/dotlottie-react';
-import wasmUrl from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm?url';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import type { LottiePlayerProps } from '../../src/ui/PlatformViews';
+import type { LottieCommand } from './lottieWorker';
 
-// The default URL is a CDN. The worker cannot resolve a relative one.
-setWasmUrl(new URL(wasmUrl, location.href).href);
+// The player draws without the GPU. The loops are soft gradients, which need few pixels.
+const CANVAS_SIZES = { loop: 288, once: 480 };
 
-// This player draws without the GPU. The loops are soft gradients, which need few pixels.
-const RENDER_CONFIGS = {
-  loop: { devicePixelRatio: 0.5, autoResize: true },
-  once: { devicePixelRatio: 1 },
-};
+// dotLottie's own worker posts events for every frame, which would dominate the benchmark.
+const worker = new Worker(new URL('./lottieWorker.ts', import.meta.url), { type: 'module' });
 
+function sendCommand(command: LottieCommand): void {
+  worker.postMessage(command, command.type === 'create' ? [command.canvas] : []);
+}
+
+/** Draws off the JavaScript thread, as the phones' players do. */
 export function PreviewLottiePlayer({
   source,
   isPlaying,
@@ -25,26 +20,28 @@ export function PreviewLottiePlayer({
   speed,
   onFinish,
 }: LottiePlayerProps) {
-  const [player, setPlayer] = useState<DotLottie | DotLottieWorker | null>(null);
-  const json = useMemo(() => JSON.stringify(source), [source]);
+  const playerId = useId();
+  const canvasRef = useRef<HTMLCanvasElement>(null);
 
-  useEffect(() => void (isPlaying ? player?.play() : player?.pause()), [player, isPlaying]);
   useEffect(() => {
-    player?.addEventListener('complete', onFinish);
-    return () => player?.removeEventListener('complete', onFinish);
-  }, [player, onFinish]);
+    const canvas = canvasRef.current!.transferControlToOffscreen();
+    sendCommand({ type: 'create', playerId, canvas, json: JSON.stringify(source), isLooping });
+    return () => sendCommand({ type: 'destroy', playerId });
+  }, [playerId, source, isLooping]);
 
-  // Each worker player receives the frame events of all others, so only the few loops use it.
-  const Player = isLooping ? DotLottieWorkerReact : DotLottieReact;
+  useEffect(
+    () => sendCommand({ type: 'update', playerId, isPlaying, speed }),
+    [playerId, isPlaying, speed],
+  );
+
+  useEffect(() => {
+    const handleMessage = ({ data }: MessageEvent<string>) => data === playerId && onFinish();
+    worker.addEventListener('message', handleMessage);
+    return () => worker.removeEventListener('message', handleMessage);
+  }, [playerId, onFinish]);
+
+  const size = CANVAS_SIZES[isLooping ? 'loop' : 'once'];
   return (
-    <Player
-      data={json}
-      autoplay
-      loop={isLooping}
-      speed={speed}
-      useFrameInterpolation={false}
-      renderConfig={RENDER_CONFIGS[isLooping ? 'loop' : 'once']}
-      dotLottieRefCallback={setPlayer}
-    />
+    <canvas ref={canvasRef} width={size} height={size} style={{ width: '100%', height: '100%' }} />
   );
 }
