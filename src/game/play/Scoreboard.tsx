@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { formatCountdown } from '../../core/duration';
 import { layout } from '../../ui/layout';
 import { pulse, useShouldAnimate } from '../../ui/motion';
 import { Text } from '../../ui/Text';
-import type { ColorName } from '../../ui/theme';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import { formatScore } from '../formatScore';
 import { useRound, useRoundTick } from '../Game';
@@ -18,14 +18,11 @@ const FONT_SIZE_PER_WIDTH = 0.105;
 
 interface CounterProps {
   label: string;
-  value: number;
-  color: ColorName;
-  size: number;
   alignItems: 'flex-start' | 'flex-end';
-  testID: string;
+  children: ReactNode;
 }
 
-function Counter({ label, value, color, size, alignItems, testID }: CounterProps) {
+function Counter({ label, alignItems, children }: CounterProps) {
   return (
     <View accessible style={[layout.fill, { alignItems }]}>
       <Text
@@ -37,10 +34,27 @@ function Counter({ label, value, color, size, alignItems, testID }: CounterProps
       >
         {label}
       </Text>
-      <Text testID={testID} variant="title" size={size} maxScale={1} color={color}>
-        {formatScore(value)}
-      </Text>
+      {children}
     </View>
+  );
+}
+
+function Score({ size }: { size: number }) {
+  const score = useRound(({ outcomes }) => computeScore(outcomes));
+  return (
+    <Text testID="game-score" variant="title" size={size} maxScale={1} color="flipDue">
+      {formatScore(score)}
+    </Text>
+  );
+}
+
+function BurntCount({ size }: { size: number }) {
+  const burntCount = useRound(({ outcomes }) => countOutcomes(outcomes, 'burnt'));
+  const color = burntCount > 0 ? 'danger' : 'textSecondary';
+  return (
+    <Text testID="game-burnt" variant="title" size={size} maxScale={1} color={color}>
+      {burntCount}
+    </Text>
   );
 }
 
@@ -68,27 +82,15 @@ function RoundClock({ size }: { size: number }) {
 export function Scoreboard() {
   const [boardSize, handleLayout] = useLayoutSize();
   const size = (boardSize?.width ?? INITIAL_WIDTH) * FONT_SIZE_PER_WIDTH;
-  const score = useRound(({ outcomes }) => computeScore(outcomes));
-  const burntCount = useRound(({ outcomes }) => countOutcomes(outcomes, 'burnt'));
   return (
     <View onLayout={handleLayout} style={[layout.readableColumn, styles.scoreboard]}>
-      <Counter
-        testID="game-score"
-        label="SCORE"
-        value={score}
-        color="flipDue"
-        size={size}
-        alignItems="flex-start"
-      />
+      <Counter label="SCORE" alignItems="flex-start">
+        <Score size={size} />
+      </Counter>
       <RoundClock size={size * 1.2} />
-      <Counter
-        testID="game-burnt"
-        label="BURNT"
-        value={burntCount}
-        color={burntCount > 0 ? 'danger' : 'textSecondary'}
-        size={size}
-        alignItems="flex-end"
-      />
+      <Counter label="BURNT" alignItems="flex-end">
+        <BurntCount size={size} />
+      </Counter>
     </View>
   );
 }
