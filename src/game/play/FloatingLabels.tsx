@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { layout } from '../../ui/layout';
@@ -65,7 +65,8 @@ interface Props {
 
 /** Covers the grate or the rail, and floats each recent outcome up from its slot. */
 export function FloatingLabels({ area, getFrame }: Props) {
-  const outcomes = useRound((round) => round.outcomes);
+  // The tapped card renders first.
+  const outcomes = useDeferredValue(useRound((round) => round.outcomes));
   const expiredCount = useRoundTick(
     (elapsedMs) => outcomes.filter(({ atMs }) => elapsedMs - atMs > DURATION_MS).length,
   );

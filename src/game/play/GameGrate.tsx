@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canFoodOverflow } from '../../grill/grate/cardOverlap';
 import { Grate } from '../../grill/grate/Grate';
@@ -29,6 +29,8 @@ function EmptyGrateHint() {
 function GrateContent({ items, size }: { items: GameItem[]; size: Size }) {
   const isPaused = useRound(({ state }) => state === 'paused');
   const grid = useMemo(() => computeSlotGrid(size), [size]);
+  // A new or removed card renders before the card below it is resized.
+  const deferredItems = useDeferredValue(items);
   return (
     <>
       <FinalCountdown />
@@ -39,7 +41,7 @@ function GrateContent({ items, size }: { items: GameItem[]; size: Size }) {
             key={item.id}
             item={item}
             grid={grid}
-            canFoodOverflow={canFoodOverflow(grid, item, items)}
+            canFoodOverflow={canFoodOverflow(grid, item, deferredItems)}
             isDisabled={isPaused}
           />
         ))}

@@ -17,7 +17,7 @@ function getUnitFrame(grid: SlotGrid, { slotIndex }: Card, scale: number): Frame
 function hasOverlap(grid: SlotGrid, card: Card, cards: Card[], scale: number, offset = 0): boolean {
   const frame = getUnitFrame(grid, card, scale);
   return cards
-    .filter((otherCard) => otherCard !== card)
+    .filter(({ slotIndex }) => slotIndex !== card.slotIndex)
     .map((otherCard) => getUnitFrame(grid, otherCard, scale))
     .some(
       ({ left, top }) =>
