@@ -47,5 +47,12 @@ const styles = StyleSheet.create({
   overTitle: { marginHorizontal: 64 },
   besideTitle: { alignSelf: 'flex-end', marginTop: 18, marginRight: 72 },
   centered: { top: 40, marginTop: 'auto', marginBottom: 'auto' },
-  overSidebar: { alignSelf: 'flex-end', justifyContent: 'space-between', marginRight: 8 },
+  overSidebar: {
+    alignSelf: 'flex-end',
+    justifyContent: 'space-between',
+    minHeight: 80,
+    marginTop: 0,
+    marginRight: 8,
+    paddingRight: 12,
+  },
 });

@@ -34,10 +34,11 @@ export function createRecentFoods(storage: Storage, usableFoods: ReadableStore<F
     const commonFoods = foods.filter(
       ({ id }) => COMMON_FOOD_IDS.includes(id) && !usages.findRow(id),
     );
-    return [...recentUsages.map(pickSelection), ...commonFoods.map(getDefaultSelection)].slice(
-      0,
-      RECENT_COUNT,
-    );
+    const candidates = [
+      ...recentUsages.map(pickSelection),
+      ...commonFoods.map(getDefaultSelection),
+    ];
+    return candidates.slice(0, RECENT_COUNT);
   }
 
   const selections = createStore(listLatestSelections());
