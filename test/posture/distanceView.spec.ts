@@ -57,3 +57,13 @@ test('a tap on the digits shows the following event', async ({ app }) => {
   await app.page.mouse.click(200, 200);
   await expect(app.screen.getByTestId('headline')).toHaveText('7:30');
 });
+
+test('a double tap on Silence does not extend the item', async ({ app }) => {
+  await app.openApp();
+  await app.startFoods(['steak']);
+  await app.tapButton('Distance View');
+  await app.skipSeconds(240);
+  await app.getButton('Silence').dblclick();
+  await expect(app.getButton('Silence')).toBeHidden();
+  await expect(app.screen.getByTestId('headline')).toHaveText('FLIP');
+});
