@@ -3,22 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { radii, colors } from '../../ui/theme';
-import { useLayoutSize } from '../../ui/useLayoutSize';
 import type { Food } from '../Food';
-import { FOOD_ASPECT_RATIO, FoodImage } from '../FoodImage';
+import { FoodImage } from '../FoodImage';
+import { IllustrationArea } from '../IllustrationArea';
 
 const MIN_IMAGE_WIDTH = 96;
 const MAX_IMAGE_WIDTH = 320;
 
 function Illustration({ artId }: { artId: string }) {
-  const [size, handleLayout] = useLayoutSize();
-  const width = Math.min((size?.height ?? 0) * FOOD_ASPECT_RATIO, MAX_IMAGE_WIDTH);
   return (
-    <View onLayout={handleLayout} style={styles.illustration}>
-      <View style={[layout.decorativeLayer, layout.centered]}>
-        {width >= MIN_IMAGE_WIDTH && <FoodImage artId={artId} width={width} />}
-      </View>
-    </View>
+    <IllustrationArea minWidth={MIN_IMAGE_WIDTH} maxWidth={MAX_IMAGE_WIDTH}>
+      {(width) => <FoodImage artId={artId} width={width} />}
+    </IllustrationArea>
   );
 }
 
@@ -55,7 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.large,
     backgroundColor: colors.surface,
   },
-  // With a height of 0, useLayoutSize would keep the previous size.
-  illustration: { flex: 1, minHeight: 1 },
   emptyState: { gap: 4, padding: 16 },
 });

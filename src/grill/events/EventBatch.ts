@@ -21,3 +21,7 @@ export function groupEvents(events: QueuedEvent[]): EventBatch[] {
   const batch = getEventBatch(events, firstEvent);
   return [batch, ...groupEvents(events.filter((event) => !batch.includes(event)))];
 }
+
+export function listDueItemIds(batch: EventBatch): string[] {
+  return batch.filter(({ isDue }) => isDue).flatMap(({ itemId }) => itemId ?? []);
+}

@@ -1,7 +1,7 @@
 import { Button, type ButtonAppearance } from '../../ui/Button';
 import { useGrill } from '../Grill';
 import { joinSubjects } from './eventAppearances';
-import type { EventBatch } from './EventBatch';
+import { listDueItemIds, type EventBatch } from './EventBatch';
 
 interface Props extends ButtonAppearance {
   batch: EventBatch;
@@ -11,7 +11,7 @@ interface Props extends ButtonAppearance {
 /** "+1 min" for every due item of `batch`. Renders nothing when it has none. */
 export function ExtendButton({ batch, onExtended, ...appearance }: Props) {
   const { extendItem } = useGrill().items;
-  const dueItemIds = batch.filter(({ isDue }) => isDue).flatMap(({ itemId }) => itemId ?? []);
+  const dueItemIds = listDueItemIds(batch);
   if (dueItemIds.length === 0) return null;
 
   function extendItems(): void {

@@ -11,7 +11,7 @@ import type { Frame } from './slots';
 const MAX_SHORT_NAME_LENGTH = 24;
 const MAX_SHORT_HEADLINE_LENGTH = 6;
 
-interface Props extends Omit<ComponentProps<typeof Pressable>, 'children'> {
+interface Props extends Omit<ComponentProps<typeof Pressable>, 'children' | 'style'> {
   frame: Frame;
   renderFood: (width: number) => ReactNode;
   /** True when the food may extend above `frame`. */
@@ -36,7 +36,6 @@ export function FoodCard({
   detail,
   dueColor,
   footer,
-  style,
   ...pressableProps
 }: Props) {
   const shouldPulse = useShouldAnimate(dueColor !== undefined);
@@ -47,7 +46,7 @@ export function FoodCard({
   const textColor = dueColor ? 'textOnAccent' : 'textPrimary';
 
   return (
-    <Pressable style={[styles.card, frame, style]} {...pressableProps}>
+    <Pressable style={[styles.card, frame]} {...pressableProps}>
       <View style={{ top: foodTop }}>{renderFood(foodWidth)}</View>
       <Animated.View
         style={[

@@ -5,7 +5,7 @@ import { useIsRinging } from '../../alarms/useIsRinging';
 import { useStore } from '../../core/Store';
 import { radii } from '../../ui/theme';
 import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard';
-import { groupEvents } from '../events/EventBatch';
+import { getEventBatch, listDueItemIds } from '../events/EventBatch';
 import { useEventQueue } from '../events/EventQueue';
 import { ExtendButton } from '../events/ExtendButton';
 import { useGrill } from '../Grill';
@@ -20,13 +20,14 @@ export function GrillStrip({
   hasQuickStart: boolean;
   style?: ViewStyle;
 }) {
-  const [nextBatch] = groupEvents(useStore(useEventQueue()));
+  const events = useStore(useEventQueue());
+  const nextBatch = events[0] && getEventBatch(events, events[0]);
   const { restingItems } = useGrill();
   const isRinging = useIsRinging();
   const latestRestingFirst = [...useStore(restingItems)].sort(
     (a, b) => b.restedAtMs - a.restedAtMs,
   );
-  const hasDueItem = nextBatch?.some(({ isDue, itemId }) => isDue && itemId !== undefined);
+  const hasDueItem = nextBatch !== undefined && listDueItemIds(nextBatch).length > 0;
   const buttonAppearance = { variant: 'secondary', isCompact: true, style: styles.button } as const;
   const { guardOverlay, startGuard } = useDoubleTapGuard();
   const scrollRef = useRef<ScrollView>(null);

@@ -1,12 +1,10 @@
 import Flame from 'lucide-react-native/icons/flame';
-import { StyleSheet, View } from 'react-native';
-import { FOOD_ASPECT_RATIO, FoodImage } from '../../catalog/FoodImage';
+import { FoodImage } from '../../catalog/FoodImage';
+import { IllustrationArea } from '../../catalog/IllustrationArea';
 import type { QueuedEvent } from '../../grill/events/CookEvent';
 import { ItemFood } from '../../grill/item/ItemFood';
 import { useItem } from '../../grill/item/useItem';
-import { layout } from '../../ui/layout';
 import { colors } from '../../ui/theme';
-import { useLayoutSize } from '../../ui/useLayoutSize';
 
 const MIN_WIDTH = 88;
 
@@ -21,17 +19,9 @@ function Illustration({ event, width }: { event: QueuedEvent; width: number }) {
 
 /** The event's food, or a flame, as large as the remaining space allows. */
 export function EventIllustration({ event }: { event: QueuedEvent }) {
-  const [size, handleLayout] = useLayoutSize();
-  const width = size ? Math.min(size.width, size.height * FOOD_ASPECT_RATIO) : 0;
   return (
-    <View aria-hidden onLayout={handleLayout} style={styles.area}>
-      <View style={[layout.decorativeLayer, layout.centered]}>
-        {width >= MIN_WIDTH && <Illustration event={event} width={width} />}
-      </View>
-    </View>
+    <IllustrationArea minWidth={MIN_WIDTH}>
+      {(width) => <Illustration event={event} width={width} />}
+    </IllustrationArea>
   );
 }
-
-const styles = StyleSheet.create({
-  area: { flex: 1, pointerEvents: 'none' },
-});
