@@ -61,13 +61,13 @@ describe.each(['flipItem', 'takeOffItem'])('Undo of %s', (methodName) => {
     expect(app.audio.playAlarmSound.mock.calls).toEqual([['alarm_flip', 1]]);
   });
 
-  it('is withdrawn on entering the background', async () => {
+  it('is invalidated on entering the background', async () => {
     grill.items[methodName](itemId);
     await app.setAppState('background');
     expect(app.getToast()).toBeNull();
   });
 
-  it('is withdrawn when another item is placed', async () => {
+  it('is invalidated when another item is placed', async () => {
     grill.items[methodName](itemId);
     await app.startFood('corn');
     expect(app.getToast()).toBeNull();

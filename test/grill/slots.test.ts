@@ -30,12 +30,12 @@ describe.each([
     expect(getCardScale(grid, [{ slotIndex: 4 }, { slotIndex: 5 }])).toBe(1);
   });
 
-  it('lets the food of the only card overflow', () => {
+  it('allows food overflow for the only card', () => {
     const cards = fillSlots(1);
     expect(canFoodOverflow(grid, cards[0], cards, 1.5)).toBe(true);
   });
 
-  it('does not let food overflow onto an enlarged card above it', () => {
+  it('prevents food overflow below an enlarged card', () => {
     const cards = fillSlots(3);
     expect(canFoodOverflow(grid, cards[2], cards, 1.5)).toBe(false);
   });

@@ -197,7 +197,7 @@ describe('advancing', () => {
     expect(app.getRun().state).toBe('running');
   });
 
-  it('withdraws the Undo offer when the run is abandoned', () => {
+  it('invalidates Undo when the run is abandoned', () => {
     takeOffFirstItem();
     app.services.plans.endRun();
     expect(app.getToast()).toBeNull();

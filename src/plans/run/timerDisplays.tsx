@@ -101,10 +101,10 @@ export function PutOnTimerDisplay({ run, event }: { run: PlanRun; event?: Queued
   const names = joinNames(getNextSteps(run).map(useCatalog().getName));
   const isDue = event?.isDue ?? true;
   const dueAtMs = event?.dueAtMs ?? 0;
-  const isOverAnHourAway = useTick((nowMs) => dueAtMs - nowMs >= HOUR_MS);
+  const shouldShowTimeOfDay = useTick((nowMs) => dueAtMs - nowMs >= HOUR_MS);
   const formatTimeOfDay = useFormatTime();
 
-  if (isOverAnHourAway) {
+  if (shouldShowTimeOfDay) {
     return (
       <TimerDisplay
         title={`Put ${names} on at`}
